@@ -1,0 +1,3 @@
+import type { adsText as english } from '../en/ads';
+
+export const adsText: typeof english = {};

@@ -1,0 +1,3 @@
+import type { archiveText as english } from '../en/archive';
+
+export const archiveText: typeof english = {};

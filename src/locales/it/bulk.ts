@@ -1,0 +1,3 @@
+import type { bulkText as english } from '../en/bulk';
+
+export const bulkText: typeof english = {};

@@ -1,0 +1,3 @@
+import type { calendarSyncText as english } from '../en/calendar-sync';
+
+export const calendarSyncText: typeof english = {};

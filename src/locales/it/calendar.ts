@@ -1,0 +1,3 @@
+import type { calendarText as english } from '../en/calendar';
+
+export const calendarText: typeof english = {};

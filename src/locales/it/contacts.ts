@@ -1,0 +1,3 @@
+import type { contactsText as english } from '../en/contacts';
+
+export const contactsText: typeof english = {};

@@ -1,0 +1,3 @@
+import type { documentDetailText as english } from '../en/document-detail';
+
+export const documentDetailText: typeof english = {};

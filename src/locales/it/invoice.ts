@@ -1,0 +1,3 @@
+import type { invoiceText as english } from '../en/invoice';
+
+export const invoiceText: typeof english = {};

@@ -1,0 +1,3 @@
+import type { lockText as english } from '../en/lock';
+
+export const lockText: typeof english = {};

@@ -1,0 +1,3 @@
+import type { mailText as english } from '../en/mail';
+
+export const mailText: typeof english = {};

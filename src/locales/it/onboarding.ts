@@ -1,0 +1,3 @@
+import type { onboardingText as english } from '../en/onboarding';
+
+export const onboardingText: typeof english = {};

@@ -1,0 +1,3 @@
+import type { overviewText as english } from '../en/overview';
+
+export const overviewText: typeof english = {};

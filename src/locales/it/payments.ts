@@ -1,0 +1,3 @@
+import type { paymentsText as english } from '../en/payments';
+
+export const paymentsText: typeof english = {};

@@ -1,0 +1,3 @@
+import type { signatureText as english } from '../en/signature';
+
+export const signatureText: typeof english = {};

@@ -1,0 +1,3 @@
+import type { tagsText as english } from '../en/tags';
+
+export const tagsText: typeof english = {};

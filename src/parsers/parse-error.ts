@@ -1,0 +1,17 @@
+import { CodedError } from '@/lib/errors';
+
+export type ParseErrorCode =
+  | 'xml-truncated'
+  | 'xml-malformed'
+  | 'xml-unknown-encoding'
+  | 'invoice-incomplete'
+  | 'envelope-truncated'
+  | 'envelope-malformed'
+  | 'email-malformed'
+  | 'zip-malformed'
+  | 'zip-password-protected'
+  | 'zip-unsupported-compression'
+  | 'zip-entry-corrupt'
+  | 'file-too-large';
+
+export class ParseError extends CodedError<ParseErrorCode> {}

@@ -1,0 +1,3 @@
+export interface BackgroundTasks {
+  setMailSyncEnabled(isEnabled: boolean): Promise<void>;
+}

@@ -1,0 +1,22 @@
+import type { IsoDate } from '@/lib/dates';
+
+import type { PermissionGate } from './permission';
+
+export interface AllDayEvent {
+  title: string;
+  date: IsoDate;
+  notes: string;
+}
+
+/** The app's own local calendar, which is never part of a synchronised account. */
+export interface DeviceCalendar extends PermissionGate {
+  /** Creates the calendar when it is missing, and resolves with the event id. */
+  createEvent(event: AllDayEvent): Promise<string>;
+  /** Resolves false when the event no longer exists. */
+  updateEvent(eventId: string, event: AllDayEvent): Promise<boolean>;
+  /** A missing event is not an error. */
+  deleteEvent(eventId: string): Promise<void>;
+  listEvents(date: IsoDate): Promise<(AllDayEvent & { id: string })[]>;
+  /** Removes the calendar with all its events. A missing calendar is not an error. */
+  deleteCalendar(): Promise<void>;
+}
