@@ -1,0 +1,45 @@
+import type { Device, HapticFeedback } from '@/platform/device';
+
+import { toPromise } from './to-promise';
+
+export interface FakeDevice extends Device {
+  languageCodes: string[];
+  isOnline: boolean;
+  canOpenUrls: boolean;
+  clipboardText: string | null;
+  systemSettingsOpenCount: number;
+  readonly openedUrls: string[];
+  readonly playedHaptics: HapticFeedback[];
+}
+
+export function createFakeDevice(): FakeDevice {
+  const device: FakeDevice = {
+    appVersion: '1.0.0',
+    languageCodes: ['en'],
+    isOnline: true,
+    canOpenUrls: true,
+    clipboardText: null,
+    systemSettingsOpenCount: 0,
+    openedUrls: [],
+    playedHaptics: [],
+    getLanguageCodes: () => device.languageCodes,
+    copyText: (text) =>
+      toPromise(() => {
+        device.clipboardText = text;
+      }),
+    playHaptic(feedback) {
+      device.playedHaptics.push(feedback);
+    },
+    isConnected: () => Promise.resolve(device.isOnline),
+    openUrl: (url) =>
+      toPromise(() => {
+        if (device.canOpenUrls) device.openedUrls.push(url);
+        return device.canOpenUrls;
+      }),
+    openSystemSettings: () =>
+      toPromise(() => {
+        device.systemSettingsOpenCount += 1;
+      }),
+  };
+  return device;
+}
