@@ -5,6 +5,8 @@ export type ParseErrorCode =
   | 'xml-malformed'
   | 'xml-unknown-encoding'
   | 'invoice-incomplete'
+  | 'invoice-unreadable-amount'
+  | 'invoice-unreadable-date'
   | 'envelope-truncated'
   | 'envelope-malformed'
   | 'email-malformed'
