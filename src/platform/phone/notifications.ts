@@ -1,0 +1,75 @@
+import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { Notifications, Reminder } from '../notifications';
+
+import { createPermissionGate } from './permission-gate';
+
+const CHANNEL_ID = 'deadlines';
+
+/** iOS drops pending notifications beyond this count. */
+export const MAX_PENDING_REMINDER_COUNT = 64;
+
+async function scheduleReminders(reminders: readonly Reminder[]): Promise<void> {
+  await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+  const nearestReminders = reminders
+    // A trigger in the past rejects on iOS.
+    .filter(({ triggerAt }) => triggerAt.getTime() > Date.now())
+    .sort((left, right) => left.triggerAt.getTime() - right.triggerAt.getTime())
+    .slice(0, MAX_PENDING_REMINDER_COUNT);
+  for (const { deadlineId, triggerAt, title, body } of nearestReminders) {
+    await ExpoNotifications.scheduleNotificationAsync({
+      content: { title, body, sound: true, data: { deadlineId } },
+      trigger: {
+        type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+        date: triggerAt,
+        channelId: CHANNEL_ID,
+      },
+    });
+  }
+}
+
+export function createNotifications(): Notifications {
+  // Without a handler, a reminder that fires while the app is open is discarded.
+  ExpoNotifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+  let lastReplacement = Promise.resolve();
+
+  return {
+    ...createPermissionGate(ExpoNotifications.getPermissionsAsync, () =>
+      ExpoNotifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+    ),
+    async setChannelName(name) {
+      if (Platform.OS !== 'android') return;
+      await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+        name,
+        importance: ExpoNotifications.AndroidImportance.DEFAULT,
+      });
+    },
+    replaceReminders(reminders) {
+      // Overlapping replacements would each schedule their own set.
+      const replace = () => scheduleReminders(reminders);
+      lastReplacement = lastReplacement.then(replace, replace);
+      return lastReplacement;
+    },
+    subscribeToTaps(listener) {
+      function reportTap(response: ExpoNotifications.NotificationResponse | null) {
+        if (!response) return;
+        // The library keeps the last response, and a later subscriber would receive it again.
+        ExpoNotifications.clearLastNotificationResponse();
+        const deadlineId = response.notification.request.content.data?.deadlineId;
+        if (typeof deadlineId === 'number') listener(deadlineId);
+      }
+      const subscription = ExpoNotifications.addNotificationResponseReceivedListener(reportTap);
+      reportTap(ExpoNotifications.getLastNotificationResponse());
+      return () => subscription.remove();
+    },
+  };
+}
