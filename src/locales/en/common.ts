@@ -17,6 +17,13 @@ export const commonText = {
   share: 'Share',
   tryAgain: 'Try again',
   undo: 'Undo',
+  chooseDate: 'Choose a date',
+  clearField: 'Clear {{label}}',
+  clearSearch: 'Clear the search',
+  copyValue: 'Copy {{label}}',
+  hidePassword: 'Hide the password',
+  showPassword: 'Show the password',
+  removeItem: 'Remove {{label}}',
   loadFailed: {
     title: 'This could not be loaded',
     message: 'Your documents are not affected. Try again.',

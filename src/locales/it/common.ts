@@ -19,6 +19,13 @@ export const commonText: typeof english = {
   share: 'Condividi',
   tryAgain: 'Riprova',
   undo: 'Annulla',
+  chooseDate: 'Scegli una data',
+  clearField: 'Cancella {{label}}',
+  clearSearch: 'Cancella la ricerca',
+  copyValue: 'Copia {{label}}',
+  hidePassword: 'Nascondi la password',
+  showPassword: 'Mostra la password',
+  removeItem: 'Rimuovi {{label}}',
   loadFailed: {
     title: 'Caricamento non riuscito',
     message: 'I tuoi documenti sono intatti. Riprova.',

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { STATUS_STYLES, type StatusTone } from './tones';
+import { Touchable } from './Touchable';
+import type { LabeledAction } from './ui.types';
+
+const TONE_ICONS: Record<StatusTone, IconName> = {
+  neutral: 'information-circle-outline',
+  info: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+interface BannerProps {
+  tone?: StatusTone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  action?: LabeledAction;
+}
+
+export function Banner({ tone = 'info', icon, title, message, action }: BannerProps) {
+  const { containerClass, contentTone } = STATUS_STYLES[tone];
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={`flex-row gap-2.5 rounded-[18px] px-3.5 py-3 ${containerClass}`}
+    >
+      <Icon name={icon ?? TONE_ICONS[tone]} size={18} tone={contentTone} />
+      <View className="flex-1 gap-0.5">
+        {!!title && (
+          <Text variant="captionStrong" tone={contentTone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" tone={contentTone}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            className="-mb-3 -mt-1 min-h-touch-target justify-center self-start"
+            onPress={action.onPress}
+          >
+            <Text variant="captionStrong" tone={contentTone} className="underline">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
