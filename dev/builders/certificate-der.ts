@@ -1,7 +1,7 @@
 /** A DER writer over binary strings, which concatenate and sort as their bytes do. */
 import asn1 from 'node-forge/lib/asn1';
 
-import { type BinaryString, toBinaryString } from '@/parsers/cades/binary-string';
+import { type BinaryString, toBinaryString } from '@/lib/binary-string';
 
 export const NULL = '\x05\x00';
 export const TRUE = '\x01\x01\xff';

@@ -1,5 +1,5 @@
 import type { HashName } from '@/parsers/cades/algorithms';
-import { type BinaryString, toBinaryString } from '@/parsers/cades/binary-string';
+import { type BinaryString, toBinaryString } from '@/lib/binary-string';
 import { OID } from '@/parsers/cades/oids';
 
 import {

@@ -1,5 +1,5 @@
 import type { Bytes } from '@/lib/bytes';
-import { type BinaryString, fromBinaryString, toBinaryString } from '@/parsers/cades/binary-string';
+import { type BinaryString, fromBinaryString, toBinaryString } from '@/lib/binary-string';
 import { OID } from '@/parsers/cades/oids';
 
 import {

@@ -3,9 +3,9 @@ import type { asn1 as forgeAsn1 } from 'node-forge';
 import asn1 from 'node-forge/lib/asn1';
 
 import { MEBIBYTE } from '@/constants/limits';
+import { type BinaryString, toBinaryString } from '@/lib/binary-string';
 
 import { type BerElement, createMalformedError, MAX_ASN1_DEPTH } from './ber';
-import { type BinaryString, toBinaryString } from './binary-string';
 
 export type Asn1Node = forgeAsn1.Asn1;
 

@@ -1,3 +1,4 @@
+import { type BinaryString, fromBinaryString } from '@/lib/binary-string';
 import type { Bytes } from '@/lib/bytes';
 
 import { readSignatureAlgorithm, type SignatureAlgorithm } from './algorithms';
@@ -16,7 +17,6 @@ import {
   parseAsn1,
 } from './asn1';
 import { createMalformedError, readChildren, readElement, requireTag, TAG } from './ber';
-import { type BinaryString, fromBinaryString } from './binary-string';
 import { createBoundedCache } from './bounded-cache';
 import type { CertificateSummary } from './cades.types';
 import {

@@ -1,8 +1,8 @@
+import { type BinaryString, toBinaryString } from '@/lib/binary-string';
 import type { Bytes } from '@/lib/bytes';
 import type { Subtle } from '@/platform/cryptography';
 
 import type { HashName } from './algorithms';
-import { type BinaryString, toBinaryString } from './binary-string';
 import type { SignatureProblem } from './cades.types';
 import type { Certificate } from './certificate';
 import type { CertificateBinding } from './signed-attributes';

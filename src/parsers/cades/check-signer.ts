@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@/lib/arrays';
 import type { Subtle } from '@/platform/cryptography';
 
 import type { TrustedList } from '../trusted-list/trusted-list.types';
@@ -82,7 +83,7 @@ async function checkSigner(
   const signingTime = signer.signedAttributes?.signingTime;
   const integrityProblems = await checkIntegrity(context.subtle, signer, content);
   const checks = await checkCertificate(signer.certificate, signingTime ?? context.now, context);
-  const problems = [...new Set([...integrityProblems, ...checks.problems])];
+  const problems = removeDuplicates([...integrityProblems, ...checks.problems]);
   const signature: SignedContent = {
     bytes: signer.signature,
     contentType: null,

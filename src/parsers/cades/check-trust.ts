@@ -1,8 +1,8 @@
+import type { BinaryString } from '@/lib/binary-string';
 import type { Subtle } from '@/platform/cryptography';
 
 import { findAuthorities, isActiveAt } from '../trusted-list/trusted-list';
 import type { TrustedAuthority, TrustedList } from '../trusted-list/trusted-list.types';
-import type { BinaryString } from './binary-string';
 import type { SignatureProblem } from './cades.types';
 import { type Certificate, isValidAt } from './certificate';
 import { type Verification, verifySignature } from './verify-signature';

@@ -1,6 +1,5 @@
+import { fromBinaryString, toBinaryString } from '@/lib/binary-string';
 import { type Bytes, startsWithBytes } from '@/lib/bytes';
-
-import { fromBinaryString, toBinaryString } from './binary-string';
 
 const UTF8_BOM = [0xef, 0xbb, 0xbf];
 const WHITESPACE = [0x09, 0x0a, 0x0d, 0x20];
@@ -9,6 +8,8 @@ const SEQUENCE_TAG = 0x30;
 const SIGNED_DATA_OID = [0x06, 0x09, 0x2a, 0x86, 0x48, 0x86, 0xf7, 0x0d, 0x01, 0x07, 0x02];
 /** Holds a PEM header and the base64 of the content type. */
 const SNIFF_LENGTH = 160;
+const BLOCK_SIZE = 65_536;
+const PEM_HEADER = /^-+BEGIN[^-\r\n]*-+/;
 
 function skipPreamble(bytes: Bytes): Bytes {
   let offset = startsWithBytes(bytes, UTF8_BOM) ? UTF8_BOM.length : 0;
@@ -25,13 +26,33 @@ function startsAsSignedData(bytes: Bytes): boolean {
   return oid.length > 0 && oid.every((byte, index) => byte === SIGNED_DATA_OID[index]);
 }
 
-/** Decodes up to the padding, the PEM footer or any other character outside the alphabet. */
+/**
+ * Decodes up to the padding, the PEM footer or any other character outside the alphabet. Working in
+ * blocks keeps a large file from being held as several strings at once.
+ */
 function decodeBase64Body(bytes: Bytes): Bytes {
-  const text = toBinaryString(bytes).replace(/^-+BEGIN[^-\r\n]*-+/, '');
-  const end = text.search(/[^A-Za-z0-9+/\t\n\r ]/);
-  const digits = (end === -1 ? text : text.slice(0, end)).replace(/\s+/g, '');
+  const header = PEM_HEADER.exec(toBinaryString(bytes.subarray(0, SNIFF_LENGTH)))?.[0] ?? '';
+  const decoded = new Uint8Array(Math.ceil(bytes.length * 0.75));
+  let decodedLength = 0;
+  const appendDigits = (digits: string) => {
+    const block = fromBinaryString(atob(digits));
+    decoded.set(block, decodedLength);
+    decodedLength += block.length;
+  };
+
+  let pendingDigits = '';
+  for (let offset = header.length; offset < bytes.length; offset += BLOCK_SIZE) {
+    const text = toBinaryString(bytes.subarray(offset, offset + BLOCK_SIZE));
+    const end = text.search(/[^A-Za-z0-9+/\t\n\r ]/);
+    const digits = pendingDigits + (end === -1 ? text : text.slice(0, end)).replace(/\s+/g, '');
+    const wholeGroupsLength = digits.length - (digits.length % 4);
+    appendDigits(digits.slice(0, wholeGroupsLength));
+    pendingDigits = digits.slice(wholeGroupsLength);
+    if (end !== -1) break;
+  }
   // A truncated file can end in one digit, which holds less than a byte.
-  return fromBinaryString(atob(digits.length % 4 === 1 ? digits.slice(0, -1) : digits));
+  if (pendingDigits.length > 1) appendDigits(pendingDigits.padEnd(4, '='));
+  return decoded.subarray(0, decodedLength);
 }
 
 /** Returns the BER of an envelope that is stored as BER, base64 or PEM. */

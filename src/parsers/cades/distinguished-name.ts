@@ -1,5 +1,6 @@
+import { fromBinaryString } from '@/lib/binary-string';
+
 import { type Asn1Node, encodeDer, getChildren, getOid, hasType } from './asn1';
-import { fromBinaryString } from './binary-string';
 
 interface NameAttribute {
   oid: string;

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@/lib/arrays';
 import type { Bytes } from '@/lib/bytes';
 
 import { ParseError } from '../parse-error';
@@ -64,7 +65,7 @@ export async function openEnvelope(
   }
 
   const signers = section ? await checkSection(section, content, options) : [];
-  const problems = [...new Set(collectProblems(signers))];
+  const problems = removeDuplicates(collectProblems(signers));
   if (!hasSigner) problems.push(section ? 'no-signer' : 'malformed-signer');
   return {
     content: content?.bytes ?? null,

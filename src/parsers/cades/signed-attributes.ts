@@ -1,3 +1,4 @@
+import { type BinaryString, fromBinaryString } from '@/lib/binary-string';
 import type { Bytes } from '@/lib/bytes';
 
 import { type HashName, readHashName } from './algorithms';
@@ -12,7 +13,6 @@ import {
   hasType,
 } from './asn1';
 import { type BerElement, createMalformedError, TAG } from './ber';
-import { type BinaryString, fromBinaryString } from './binary-string';
 import { OID } from './oids';
 
 /** The ESS attribute that ties a signature to one certificate, not merely to its key. */

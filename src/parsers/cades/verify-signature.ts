@@ -1,10 +1,10 @@
+import { type BinaryString, fromBinaryString, toBinaryString } from '@/lib/binary-string';
 import type { Bytes } from '@/lib/bytes';
 import type { Subtle } from '@/platform/cryptography';
 
 import type { SignatureAlgorithm } from './algorithms';
 import { getChildren, getOid, getPrimitive, hasType, parseAsn1 } from './asn1';
 import { readOrNull } from './ber';
-import { type BinaryString, fromBinaryString, toBinaryString } from './binary-string';
 import { createBoundedCache } from './bounded-cache';
 import { OID } from './oids';
 

@@ -1,126 +1,81 @@
-import { XMLParser } from 'fast-xml-parser';
-import { z } from 'zod';
+import { decodeBase64 } from '@/lib/base64';
+import type { IsoTimestamp } from '@/lib/dates';
 
 import { readOrNull } from '../cades/ber';
-import { fromBinaryString } from '../cades/binary-string';
 import { readCertificate } from '../cades/certificate';
 import { ParseError } from '../parse-error';
+import { parseXml } from '../xml/parse-xml';
+import { getChild, getChildren, getText, getTexts, type XmlElement } from '../xml/xml-element';
 import type { StatusChange, TrustedAuthority, TrustedList } from './trusted-list.types';
 
+const ROOT_NAME = 'TrustServiceStatusList';
 const QUALIFIED_CA_TYPE = 'http://uri.etsi.org/TrstSvc/Svctype/CA/QC';
 /** The status of a period in which the service was listed under another type. */
 const OTHER_TYPE_STATUS = 'other-service-type';
-const REPEATED_ELEMENTS = [
-  'TrustServiceProvider',
-  'TSPService',
-  'ServiceHistoryInstance',
-  'DigitalId',
-];
 
-const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString());
-
-/** The parser returns an empty element as an empty string. */
-const allowEmpty = <Schema extends z.ZodType>(schema: Schema) =>
-  z.preprocess((value) => (value === '' ? undefined : value), schema.optional());
-
-const periodSchema = z.object({
-  ServiceTypeIdentifier: z.string(),
-  ServiceStatus: z.string(),
-  StatusStartingTime: timestampSchema,
-});
-
-const serviceSchema = z.object({
-  ServiceInformation: periodSchema.extend({
-    ServiceDigitalIdentity: allowEmpty(
-      z.object({
-        DigitalId: z.array(allowEmpty(z.object({ X509Certificate: z.string().optional() }))),
-      }),
-    ),
-  }),
-  ServiceHistory: allowEmpty(z.object({ ServiceHistoryInstance: z.array(periodSchema) })),
-});
-
-const documentSchema = z.object({
-  TrustServiceStatusList: z.object({
-    SchemeInformation: z.object({
-      ListIssueDateTime: timestampSchema,
-      NextUpdate: z.object({ dateTime: timestampSchema }),
-    }),
-    TrustServiceProviderList: z.object({
-      TrustServiceProvider: z.array(
-        z.object({ TSPServices: z.object({ TSPService: z.array(serviceSchema) }) }),
-      ),
-    }),
-  }),
-});
-
-function parseXml(xmlText: string): unknown {
-  const parser = new XMLParser({
-    removeNSPrefix: true,
-    parseTagValue: false,
-    isArray: (name) => REPEATED_ELEMENTS.includes(name),
-  });
-  try {
-    return parser.parse(xmlText, true);
-  } catch (error) {
-    throw new ParseError('xml-malformed', 'The trusted list is not well-formed XML', {
-      cause: error,
-    });
-  }
+function createListError(fault: string): ParseError {
+  return new ParseError('xml-malformed', `The trusted list ${fault}`);
 }
 
-function toStatusChange(period: z.infer<typeof periodSchema>): StatusChange {
-  const status = period.ServiceStatus.slice(period.ServiceStatus.lastIndexOf('/') + 1);
+function readTimestamp(parent: XmlElement | null, ...path: string[]): IsoTimestamp {
+  const time = Date.parse(getText(parent, ...path) ?? '');
+  if (Number.isNaN(time)) throw createListError(`has no valid ${path.join('/')}`);
+  return new Date(time).toISOString();
+}
+
+function isQualifiedAuthority(period: XmlElement | null): boolean {
+  return getText(period, 'ServiceTypeIdentifier') === QUALIFIED_CA_TYPE;
+}
+
+function readStatusChange(period: XmlElement | null): StatusChange {
+  const status = getText(period, 'ServiceStatus')?.split('/').at(-1);
+  if (!status) throw createListError('has a service without ServiceStatus');
   return {
-    since: period.StatusStartingTime,
-    status: period.ServiceTypeIdentifier === QUALIFIED_CA_TYPE ? status : OTHER_TYPE_STATUS,
+    since: readTimestamp(period, 'StatusStartingTime'),
+    status: isQualifiedAuthority(period) ? status : OTHER_TYPE_STATUS,
   };
 }
 
-function toAuthorities(service: z.infer<typeof serviceSchema>): TrustedAuthority[] {
-  const current = service.ServiceInformation;
-  const periods = [current, ...(service.ServiceHistory?.ServiceHistoryInstance ?? [])];
-  if (!periods.some((period) => period.ServiceTypeIdentifier === QUALIFIED_CA_TYPE)) return [];
+function readAuthorities(service: XmlElement): TrustedAuthority[] {
+  const current = getChild(service, 'ServiceInformation');
+  const periods = [
+    current,
+    ...getChildren(getChild(service, 'ServiceHistory'), 'ServiceHistoryInstance'),
+  ];
+  if (!periods.some(isQualifiedAuthority)) return [];
   const statusHistory = periods
-    .map(toStatusChange)
+    .map(readStatusChange)
     .sort((left, right) => Date.parse(right.since) - Date.parse(left.since));
 
-  const encodings = (current.ServiceDigitalIdentity?.DigitalId ?? []).flatMap(
-    (identity) => identity?.X509Certificate ?? [],
-  );
-  return encodings.map((base64) => {
-    const certificate = readOrNull(() => readCertificate(fromBinaryString(atob(base64))));
-    // Skipping it would silently turn every signature of that provider Indeterminate.
-    if (!certificate) {
-      throw new ParseError(
-        'xml-malformed',
-        `CA certificate ${base64.slice(0, 48)}... is unreadable`,
-      );
-    }
-    const { subjectKey, publicKeyInfo } = certificate;
-    return { subjectKey, publicKeyInfo: btoa(publicKeyInfo), statusHistory };
-  });
+  return getChildren(getChild(current, 'ServiceDigitalIdentity'), 'DigitalId')
+    .flatMap((identity) => getTexts(identity, 'X509Certificate'))
+    .map((base64) => {
+      const bytes = decodeBase64(base64);
+      const certificate = bytes && readOrNull(() => readCertificate(bytes));
+      if (!certificate) {
+        // Skipping it would silently turn every signature of that provider Indeterminate.
+        const serviceName = getText(current, 'ServiceName', 'Name') ?? '';
+        throw createListError(`has an unreadable certificate for the service "${serviceName}"`);
+      }
+      const { subjectKey, publicKeyInfo } = certificate;
+      return { subjectKey, publicKeyInfo: btoa(publicKeyInfo), statusHistory };
+    });
 }
 
 /** Reduces an ETSI TS 119 612 list to its CA/QC services. Throws `ParseError` for anything else. */
 export function convertTrustedList(xmlText: string): TrustedList {
-  const result = documentSchema.safeParse(parseXml(xmlText));
-  if (!result.success) {
-    const path = result.error.issues[0]?.path.join('/') ?? '';
-    throw new ParseError('xml-malformed', `Not a trusted list: ${path} is absent or invalid`);
-  }
-  const { SchemeInformation, TrustServiceProviderList } = result.data.TrustServiceStatusList;
-  const authorities = TrustServiceProviderList.TrustServiceProvider.flatMap(
-    (provider) => provider.TSPServices.TSPService,
-  ).flatMap(toAuthorities);
-  if (authorities.length === 0) {
-    throw new ParseError('xml-malformed', 'The trusted list has no CA/QC service');
-  }
+  const { rootName, root } = parseXml(new TextEncoder().encode(xmlText));
+  if (rootName !== ROOT_NAME) throw createListError(`has the root ${rootName}, not ${ROOT_NAME}`);
+  const authorities = getChildren(
+    getChild(root, 'TrustServiceProviderList'),
+    'TrustServiceProvider',
+  )
+    .flatMap((provider) => getChildren(getChild(provider, 'TSPServices'), 'TSPService'))
+    .flatMap(readAuthorities);
+  if (authorities.length === 0) throw createListError('has no CA/QC service');
   return {
-    issuedAt: SchemeInformation.ListIssueDateTime,
-    nextUpdateAt: SchemeInformation.NextUpdate.dateTime,
+    issuedAt: readTimestamp(root, 'SchemeInformation', 'ListIssueDateTime'),
+    nextUpdateAt: readTimestamp(root, 'SchemeInformation', 'NextUpdate', 'dateTime'),
     authorities,
   };
 }

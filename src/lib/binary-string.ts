@@ -1,4 +1,4 @@
-import type { Bytes } from '@/lib/bytes';
+import type { Bytes } from './bytes';
 
 /** One character per byte: the representation of node-forge and `atob`. */
 export type BinaryString = string;
