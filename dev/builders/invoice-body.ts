@@ -113,11 +113,13 @@ function buildGoods(options: BodyOptions, totals: InvoiceTotals): string {
 
 function buildPayments(payments: PaymentOptions[], invoiceDate: IsoDate, payable: Big): string {
   if (payments.length === 0) return '';
-  const openPayments = payments.filter((payment) => payment.amount === undefined);
+  const openIndexes = payments.flatMap(({ amount }, index) =>
+    amount === undefined ? [index] : [],
+  );
   const remainder = payable.minus(sumAmounts(payments.map((payment) => payment.amount ?? 0)));
-  const share = remainder.div(openPayments.length || 1).round(2);
-  const lastShare = remainder.minus(share.times(openPayments.length - 1));
-  const terms = payments.map((payment) => {
+  const share = remainder.div(openIndexes.length || 1).round(2);
+  const lastShare = remainder.minus(share.times(openIndexes.length - 1));
+  const terms = payments.map((payment, index) => {
     const { dueDate = addCalendarDays(invoiceDate, 30), iban = DEFAULT_IBAN } = payment;
     return buildRecord('DettaglioPagamento', {
       Beneficiario: payment.beneficiary,
@@ -126,7 +128,7 @@ function buildPayments(payments: PaymentOptions[], invoiceDate: IsoDate, payable
       GiorniTerminiPagamento: payment.dayCount,
       DataScadenzaPagamento: dueDate,
       ImportoPagamento: formatAmount(
-        payment.amount ?? (payment === openPayments.at(-1) ? lastShare : share),
+        payment.amount ?? (index === openIndexes.at(-1) ? lastShare : share),
       ),
       IstitutoFinanziario: payment.bankName,
       IBAN: iban,

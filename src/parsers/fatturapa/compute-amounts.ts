@@ -4,7 +4,7 @@ import { ParseError } from '../parse-error';
 import { isCreditNoteType, isSelfInvoice } from './document-types';
 import type { InvoiceAmounts, PayableStep } from './fatturapa.types';
 import { computeFigures, type InvoiceFigures, type StatedInvoice } from './invoice-figures';
-import { findTotalsMismatch, isTotalNetOf } from './reconcile-totals';
+import { findIncludedDeductions, findTotalsMismatch } from './reconcile-totals';
 
 type Payable = Pick<InvoiceAmounts, 'balance' | 'payableCents' | 'payableSteps'>;
 
@@ -13,16 +13,18 @@ const sumAmounts = (items: readonly { amountCents: number }[]) =>
 
 /** Returns the deductions that the total does not include yet. */
 function listOpenDeductions(invoice: StatedInvoice, figures: InvoiceFigures): PayableStep[] {
-  const deductions = (
-    [
-      { type: 'withholding', amountCents: -figures.withholdingCents },
-      { type: 'split-payment-vat', amountCents: -figures.splitPaymentVatCents },
-    ] satisfies PayableStep[]
-  ).filter((step) => step.amountCents !== 0);
-  // The empty subset comes first: a total is gross unless only a deduction explains it.
-  const subsets: PayableStep[][] = [[], ...deductions.map((step) => [step]), deductions];
-  const included = subsets.find((steps) => isTotalNetOf(invoice, figures, -sumAmounts(steps)));
-  return deductions.filter((step) => !included?.includes(step));
+  const included = findIncludedDeductions(invoice, figures);
+  const steps: PayableStep[] = [
+    {
+      type: 'withholding',
+      amountCents: (included?.withholdingCents ?? 0) - figures.withholdingCents,
+    },
+    {
+      type: 'split-payment-vat',
+      amountCents: (included?.splitPaymentVatCents ?? 0) - figures.splitPaymentVatCents,
+    },
+  ];
+  return steps.filter((step) => step.amountCents !== 0);
 }
 
 function computePayable(invoice: StatedInvoice, figures: InvoiceFigures): Payable {

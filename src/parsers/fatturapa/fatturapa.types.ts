@@ -100,7 +100,7 @@ export interface TotalsMismatch {
 
 export interface PayableStep {
   type: 'withholding' | 'split-payment-vat' | 'payment-terms-difference';
-  /** Signed: `totalCents` plus every step equals `payableCents` on a debit. */
+  /** Signed: the total (negative for a credit) plus every step equals `payableCents`. */
   amountCents: number;
 }
 

@@ -16,7 +16,6 @@ export interface InvoiceFigures {
   taxableCents: number;
   vatCents: number;
   totalCents: number;
-  pensionFundCents: number;
   /** The two deductions carry the sign of the total, whatever sign the file gives them. */
   withholdingCents: number;
   splitPaymentVatCents: number;
@@ -45,7 +44,6 @@ export function computeFigures(invoice: StatedInvoice): InvoiceFigures {
     taxableCents,
     vatCents,
     totalCents,
-    pensionFundCents: sumCents(invoice.pensionFunds.map((fund) => fund.amountCents)),
     withholdingCents: alignSign(sumCents(invoice.withholdings.map((item) => item.amountCents))),
     splitPaymentVatCents: alignSign(sumCents(splitPaymentRows.map((row) => row.vatCents))),
   };

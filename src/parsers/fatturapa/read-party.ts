@@ -10,8 +10,8 @@ function readVatId(identifiers: XmlElement | null): string | null {
   const code = readCode(identifiers, 'IdFiscaleIVA', 'IdCodice');
   if (code === null) return null;
   const country = readCode(identifiers, 'IdFiscaleIVA', 'IdPaese') ?? '';
-  // Some issuers repeat the country inside the code.
-  return code.startsWith(country) ? code : country + code;
+  // An Italian code is all digits, so `IT` in it is a repeated prefix. A foreign one can have letters.
+  return country === 'IT' && code.startsWith('IT') ? code : country + code;
 }
 
 function readName(names: XmlElement | null): string {

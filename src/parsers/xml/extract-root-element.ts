@@ -45,38 +45,53 @@ function findTag(text: string, startIndex: number): number {
   return index;
 }
 
-/** Returns the index after the end tag of the element that starts at `startIndex`. */
-function findElementEnd(text: string, startIndex: number): number {
+/**
+ * fast-xml-parser reads text one character at a time but finds the end of a CDATA section natively,
+ * which is ten times as fast on megabytes of base64. `readBase64` resolves the references in it.
+ */
+function prepareText(content: string, index: number, elementName: string | undefined): string {
+  if (content.includes('&') && BARE_AMPERSAND.test(content)) {
+    throw createMalformedError(index, 'unescaped ampersand in the text');
+  }
+  const isBase64 = elementName === 'Attachment' || elementName?.endsWith(':Attachment');
+  return isBase64 && !content.includes(']]>') ? `<![CDATA[${content}]]>` : content;
+}
+
+/** Reads the element that starts at `startIndex`. `endIndex` is the index after its end tag. */
+function scanElement(text: string, startIndex: number): { source: string; endIndex: number } {
   const openNames: (string | undefined)[] = [];
+  const parts: string[] = [];
   let index = startIndex;
   do {
     const tagIndex = text.indexOf('<', index);
     if (tagIndex === -1) throw createTruncatedError(text);
     const content = text.slice(index, tagIndex);
-    if (content.includes('&') && BARE_AMPERSAND.test(content)) {
-      throw createMalformedError(index, 'unescaped ampersand in the text');
-    }
     const tag = matchTag(text, tagIndex);
+    const isIndentation = tag !== null && content.trim() === '';
+    if (!isIndentation) parts.push(prepareText(content, index, openNames[openNames.length - 1]));
     if (!tag) {
       index = skipMarkup(text, tagIndex);
+      if (text.startsWith('<![CDATA[', tagIndex)) parts.push(text.slice(tagIndex, index));
       continue;
     }
     const isEndTag = tag[1] === '/';
     const isSelfClosing = tag[3] === '/';
-    if (isEndTag && openNames.pop() !== tag[2]) {
+    if (isEndTag && (openNames.pop() !== tag[2] || isSelfClosing)) {
       throw createMalformedError(tagIndex, 'mismatched end tag');
     }
     if (!isEndTag && !isSelfClosing && openNames.push(tag[2]) > MAX_XML_DEPTH) {
       throw createMalformedError(tagIndex, `depth exceeds MAX_XML_DEPTH ${MAX_XML_DEPTH}`);
     }
+    parts.push(tag[0]);
     index = tagIndex + tag[0].length;
   } while (openNames.length > 0);
-  return index;
+  return { source: parts.join(''), endIndex: index };
 }
 
 /**
- * Checks that `text` is well-formed and returns the source of its root element. Padding around the
- * root is dropped; a second root is an error, since ignoring it would lose a document.
+ * Checks that `text` is well-formed and returns the source of its root element, without comments
+ * or indentation. Padding around the root is dropped; a second root is an error, since ignoring it
+ * would lose a document.
  *
  * fast-xml-parser accepts truncated and mismatched tags. Its validator is deprecated, reads one
  * character at a time, and does not tell a truncated file from a malformed one.
@@ -84,8 +99,8 @@ function findElementEnd(text: string, startIndex: number): number {
 export function extractRootElement(text: string): string {
   const startIndex = findTag(text, 0);
   if (startIndex === -1) throw createTruncatedError(text);
-  const endIndex = findElementEnd(text, startIndex);
+  const { source, endIndex } = scanElement(text, startIndex);
   const nextTagIndex = findTag(text, endIndex);
   if (nextTagIndex !== -1) throw createMalformedError(nextTagIndex, 'second root element');
-  return text.slice(startIndex, endIndex);
+  return source;
 }

@@ -28,8 +28,6 @@ const parser = new XMLParser({
   htmlEntities: true,
   // Skips building a path string for every element.
   jPath: false,
-  // Megabytes of base64 are kept as one slice of the source; see `readBase64`.
-  stopNodes: ['..Attachment'],
 });
 
 /** Looks only at the first bytes: true for any markup, HTML included. */

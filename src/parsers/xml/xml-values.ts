@@ -3,8 +3,7 @@ import type { IsoDate } from '@/lib/dates';
 import { getText, type XmlElement } from './xml-element';
 
 const DATE = /^(\d{4})-(\d{2})-(\d{2})(?!\d)/;
-/** A stop node keeps its source as written: line breaks, their references and CDATA markers. */
-const BASE64_SEPARATORS = /\s+|&#\w+;|<!\[CDATA\[|\]\]>/g;
+const CHARACTER_REFERENCE = /&#(x[0-9a-fA-F]+|\d+);/g;
 
 /** Returns null for an absent or impossible date. A time or an offset is ignored. */
 export function parseXmlDate(text: string | null): IsoDate | null {
@@ -25,14 +24,10 @@ export function readCode(parent: XmlElement | null, ...path: string[]): string |
   );
 }
 
-/** Returns the base64 text at `path` without separators; empty when the element is absent. */
+/** Returns the base64 text at `path` without line breaks; empty when the element is absent. */
 export function readBase64(parent: XmlElement | null, ...path: string[]): string {
-  return (
-    getText(parent, ...path)?.replace(BASE64_SEPARATORS, (separator) => {
-      // Some encoders also write `+`, `/` and `=` as references.
-      if (!separator.startsWith('&#')) return '';
-      const reference = separator.slice(2, -1);
-      return String.fromCharCode(Number(reference.replace('x', '0x'))).trim();
-    }) ?? ''
-  );
+  // An attachment reaches here undecoded, and encoders write its line breaks as `&#13;` or `&#xD;`.
+  return (getText(parent, ...path) ?? '')
+    .replace(CHARACTER_REFERENCE, (_, code: string) => String.fromCharCode(Number(`0${code}`)))
+    .replace(/\s+/g, '');
 }
