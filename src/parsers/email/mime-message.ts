@@ -1,7 +1,6 @@
 import PostalMime, { type Address, type Email, type Mailbox } from 'postal-mime';
 
 import type { Bytes } from '@/lib/bytes';
-import type { TimeSlicer } from '@/lib/time-slicer';
 
 import { ParseError } from '../parse-error';
 import { listAttachments } from './attachments';
@@ -12,19 +11,19 @@ import type { ParsedEmail } from './email.types';
 /** One message as it is written, with any PEC envelope still closed. */
 export interface MimeMessage extends ParsedEmail {
   /** Returns the first value of a lowercase field name, or an empty string. */
-  getHeader(name: string): string;
+  getHeader: (name: string) => string;
 }
 
 function listMailboxes(addresses: Address[]): Mailbox[] {
   return addresses.flatMap((address) => address.group ?? [address]);
 }
 
-async function parseWithPostalMime(bytes: Bytes, timeSlicer: TimeSlicer): Promise<Email> {
+async function parseWithPostalMime(bytes: Bytes, yieldIfDue: () => Promise<void>): Promise<Email> {
   try {
     // patches/postal-mime+*.patch adds `onCheckpoint`, and a `text` for HTML-only messages.
     return await PostalMime.parse(skipPreamble(bytes), {
       forceRfc822Attachments: true,
-      onCheckpoint: timeSlicer.yieldIfExpired,
+      onCheckpoint: yieldIfDue,
     });
   } catch (cause) {
     throw new ParseError('email-malformed', `message of byteLength ${bytes.length} is malformed`, {
@@ -33,8 +32,11 @@ async function parseWithPostalMime(bytes: Bytes, timeSlicer: TimeSlicer): Promis
   }
 }
 
-export async function parseMimeMessage(bytes: Bytes, timeSlicer: TimeSlicer): Promise<MimeMessage> {
-  const email = await parseWithPostalMime(bytes, timeSlicer);
+export async function parseMimeMessage(
+  bytes: Bytes,
+  yieldIfDue: () => Promise<void>,
+): Promise<MimeMessage> {
+  const email = await parseWithPostalMime(bytes, yieldIfDue);
   const getHeader = (name: string) => email.headers.find(({ key }) => key === name)?.value ?? '';
   const [sender] = listMailboxes(email.from ? [email.from] : []);
 

@@ -93,7 +93,7 @@ describe('parseEmail', () => {
   it('lets timers run while it parses a large message', async () => {
     const email = buildEmail({ attachments: [{ content: new Uint8Array(100_000) }] });
     let time = 0;
-    jest.spyOn(Date, 'now').mockImplementation(() => (time += 100));
+    jest.spyOn(performance, 'now').mockImplementation(() => (time += 100));
     const handleTimeout = jest.fn();
     setTimeout(handleTimeout, 0);
 

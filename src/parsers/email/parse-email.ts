@@ -1,6 +1,6 @@
 import { MAX_CONTAINER_DEPTH } from '@/constants/limits';
 import type { Bytes } from '@/lib/bytes';
-import { createTimeSlicer, type TimeSlicer } from '@/lib/time-slicer';
+import { createTimeSlicer } from '@/lib/scheduling';
 
 import { ParseError } from '../parse-error';
 import type { EmailAttachment, ParsedEmail } from './email.types';
@@ -62,19 +62,19 @@ async function openForwardedPec(
 async function parseAtDepth(
   bytes: Bytes,
   depth: number,
-  timeSlicer: TimeSlicer,
+  yieldIfDue: () => Promise<void>,
 ): Promise<ParsedEmail> {
   const parseInnerMessage: InnerMessageParser = async (attachment) => {
     if (depth >= MAX_CONTAINER_DEPTH) return null;
     try {
-      return await parseAtDepth(attachment.bytes, depth + 1, timeSlicer);
+      return await parseAtDepth(attachment.bytes, depth + 1, yieldIfDue);
     } catch (error) {
       if (error instanceof ParseError) return null;
       throw error;
     }
   };
 
-  const mimeMessage = await parseMimeMessage(bytes, timeSlicer);
+  const mimeMessage = await parseMimeMessage(bytes, yieldIfDue);
   const email = { message: mimeMessage.message, attachments: mimeMessage.attachments };
   const envelope = findPecEnvelope(mimeMessage);
   if (envelope) return openEnvelope(email, envelope, parseInnerMessage);

@@ -1,5 +1,5 @@
 import type { Bytes } from '@/lib/bytes';
-import { createTimeSlicer } from '@/lib/time-slicer';
+import { createTimeSlicer } from '@/lib/scheduling';
 
 import { ParseError } from '../parse-error';
 import { decodeEntryPath } from './entry-path';
@@ -24,6 +24,7 @@ export interface DirectoryRecord {
 
 const MAX_COMMENT_LENGTH = 0xffff;
 const ENCRYPTED_FLAG = 0x1;
+const RECORDS_PER_STEP = 200;
 
 function readUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
@@ -96,7 +97,7 @@ function readRecord(archive: Bytes, view: DataView, offset: number) {
  */
 export async function readCentralDirectory(archive: Bytes): Promise<DirectoryRecord[]> {
   const view = new DataView(archive.buffer, archive.byteOffset, archive.byteLength);
-  const timeSlicer = createTimeSlicer();
+  const yieldIfDue = createTimeSlicer();
   const records: DirectoryRecord[] = [];
   try {
     const { start, end } = locateDirectory(view);
@@ -104,7 +105,7 @@ export async function readCentralDirectory(archive: Bytes): Promise<DirectoryRec
       const { record, nextOffset } = readRecord(archive, view, offset);
       records.push(record);
       offset = nextOffset;
-      if (timeSlicer.isExpired()) await timeSlicer.yieldIfExpired();
+      if (records.length % RECORDS_PER_STEP === 0) await yieldIfDue();
     }
   } catch (cause) {
     if (cause instanceof ParseError) throw cause;

@@ -11,7 +11,7 @@ export function updateCrc32(previousCrc: number, chunk: Uint8Array): number {
   const table = CRC_TABLE;
   let crc = ~previousCrc;
   for (let index = 0, length = chunk.length; index < length; index++) {
-    crc = table[(crc ^ chunk[index]!) & 0xff]! ^ (crc >>> 8);
+    crc = (table[(crc ^ (chunk[index] ?? 0)) & 0xff] ?? 0) ^ (crc >>> 8);
   }
   return ~crc >>> 0;
 }

@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 
 import { type Bytes, concatBytes } from '@/lib/bytes';
-import { createTimeSlicer } from '@/lib/time-slicer';
+import { createTimeSlicer } from '@/lib/scheduling';
 
 import { ParseError } from '../parse-error';
 import type { DirectoryRecord } from './central-directory';
@@ -60,18 +60,19 @@ function isolateEntry(archive: Bytes, record: DirectoryRecord): Bytes {
 /** Stops at the declared size, which `assertReadable` has bounded. */
 function inflateEntry(file: JSZip.JSZipObject, record: DirectoryRecord): Promise<Bytes> {
   const stream = file.internalStream('uint8array');
-  const timeSlicer = createTimeSlicer();
+  const yieldIfDue = createTimeSlicer();
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   let crc32 = 0;
-  let isYielding = false;
+  let isPaused = false;
 
   return new Promise((resolve, reject) => {
-    async function yieldToEventLoop() {
-      isYielding = true;
+    // jszip schedules its blocks with setImmediate, which React Native runs as a microtask.
+    async function pauseAfterBlock() {
+      isPaused = true;
       stream.pause();
-      await timeSlicer.yieldIfExpired();
-      isYielding = false;
+      await yieldIfDue();
+      isPaused = false;
       if (byteCount <= record.size) stream.resume();
     }
 
@@ -85,7 +86,7 @@ function inflateEntry(file: JSZip.JSZipObject, record: DirectoryRecord): Promise
         }
         chunks.push(chunk);
         crc32 = updateCrc32(crc32, chunk);
-        if (!isYielding && timeSlicer.isExpired()) void yieldToEventLoop();
+        if (!isPaused) void pauseAfterBlock();
       })
       .on('error', reject)
       .on('end', () => {
