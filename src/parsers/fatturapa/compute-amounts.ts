@@ -55,7 +55,9 @@ export function computeAmounts(invoice: StatedInvoice): InvoiceAmounts {
   const figures = computeFigures(invoice);
   const { taxableCents, vatCents, totalCents, withholdingCents } = figures;
   const payable = computePayable(invoice, figures);
-  if (![...Object.values(figures), payable.payableCents].every(Number.isSafeInteger)) {
+  if (
+    !Object.values({ ...figures, payableCents: payable.payableCents }).every(Number.isSafeInteger)
+  ) {
     throw new ParseError(
       'invoice-unreadable-amount',
       'a sum exceeds Number.MAX_SAFE_INTEGER cents',

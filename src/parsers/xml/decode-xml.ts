@@ -1,3 +1,4 @@
+import { toBinaryString } from '@/lib/binary-string';
 import { startsWithBytes } from '@/lib/bytes';
 
 import { ParseError } from '../parse-error';
@@ -22,11 +23,7 @@ function findEncodingPrefix(bytes: Uint8Array) {
 /** Returns the first `length` bytes as text in which only the ASCII characters are reliable. */
 export function readAsciiHead(bytes: Uint8Array, length: number): string {
   const encoding = findEncodingPrefix(bytes);
-  const head: string = Reflect.apply(
-    String.fromCharCode,
-    null,
-    bytes.subarray(encoding?.bomLength ?? 0, length),
-  );
+  const head = toBinaryString(bytes.subarray(encoding?.bomLength ?? 0, length));
   return encoding?.label.startsWith('utf-16') ? head.replaceAll('\0', '') : head;
 }
 

@@ -85,6 +85,12 @@ describe('parseXml', () => {
     );
   });
 
+  it('keeps a reference that XML does not define', () => {
+    expect(readRootText('<a>&egrave; &#0; &#xD800; &#x110000;</a>')).toBe(
+      '&egrave; &#0; &#xD800; &#x110000;',
+    );
+  });
+
   it('keeps CDATA literal, with the spaces around it', () => {
     expect(readRootText('<a>x <![CDATA[<b> & &amp;]]> <![CDATA[y]]><!-- & --> z</a>')).toBe(
       'x <b> & &amp; y z',

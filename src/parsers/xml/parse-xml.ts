@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 
 import { ParseError } from '../parse-error';
+import { decodeEntities } from './decode-entities';
 import { decodeXml, HEAD_LENGTH, readAsciiHead } from './decode-xml';
 import { extractRootElement } from './extract-root-element';
 import type { XmlElement } from './xml-element';
@@ -17,6 +18,8 @@ const MAX_PROLOG_LENGTH = 16_384;
 const PROLOG_MARKUP = /<\?[^]*?(?:\?>|$)|<!--[^]*?(?:-->|$)|<!DOCTYPE[^>[]*(?:\[[^\]]*\]\s*)?>/gi;
 const ROOT_NAME = /^\s*<(?:[\w.-]+:)?([\w.-]+)[\s/>]/;
 
+const ignoreCall = () => undefined;
+
 const parser = new XMLParser({
   preserveOrder: true,
   removeNSPrefix: true,
@@ -24,8 +27,14 @@ const parser = new XMLParser({
   parseTagValue: false,
   // Trimming each text node would drop the spaces around a CDATA section.
   trimValues: false,
-  // Enables numeric character references such as `&#224;`.
-  htmlEntities: true,
+  // The default decoder leaves numeric references such as `&#224;` undecoded.
+  entityDecoder: {
+    decode: decodeEntities,
+    reset: ignoreCall,
+    setXmlVersion: ignoreCall,
+    addInputEntities: ignoreCall,
+    setExternalEntities: ignoreCall,
+  },
   // Skips building a path string for every element.
   jPath: false,
 });
@@ -44,7 +53,7 @@ export function readXmlRootName(bytes: Uint8Array): string | null {
 
 function parseRootElement(source: string): [string, XmlElement] | undefined {
   try {
-    const [rootNode]: Record<string, XmlElement>[] = parser.parse(source);
+    const [rootNode] = parser.parse(source) as Record<string, XmlElement>[];
     return Object.entries(rootNode ?? {})[0];
   } catch {
     // The library's error quotes the document, so it is not kept as the cause.

@@ -26,7 +26,10 @@ export function getText(parent: XmlElement | null, ...path: string[]): string | 
   const element = getChild(parent, ...path);
   if (!element) return null;
   let text = '';
-  for (const node of element) text += node[TEXT_KEY] ?? '';
+  for (const node of element) {
+    const value = node[TEXT_KEY];
+    if (typeof value === 'string') text += value;
+  }
   return text.trim() || null;
 }
 

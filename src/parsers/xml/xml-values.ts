@@ -1,9 +1,9 @@
 import type { IsoDate } from '@/lib/dates';
 
+import { decodeEntities } from './decode-entities';
 import { getText, type XmlElement } from './xml-element';
 
 const DATE = /^(\d{4})-(\d{2})-(\d{2})(?!\d)/;
-const CHARACTER_REFERENCE = /&#(x[0-9a-fA-F]+|\d+);/g;
 
 /** Returns null for an absent or impossible date. A time or an offset is ignored. */
 export function parseXmlDate(text: string | null): IsoDate | null {
@@ -27,7 +27,5 @@ export function readCode(parent: XmlElement | null, ...path: string[]): string |
 /** Returns the base64 text at `path` without line breaks; empty when the element is absent. */
 export function readBase64(parent: XmlElement | null, ...path: string[]): string {
   // An attachment reaches here undecoded, and encoders write its line breaks as `&#13;` or `&#xD;`.
-  return (getText(parent, ...path) ?? '')
-    .replace(CHARACTER_REFERENCE, (_, code: string) => String.fromCharCode(Number(`0${code}`)))
-    .replace(/\s+/g, '');
+  return decodeEntities(getText(parent, ...path) ?? '').replace(/\s+/g, '');
 }
