@@ -1,6 +1,8 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createTaskQueue } from '@/lib/task-queue';
+
 import type { Notifications, Reminder } from '../notifications';
 
 import { createPermissionGate } from './permission-gate';
@@ -40,7 +42,7 @@ export function createNotifications(): Notifications {
         shouldSetBadge: false,
       }),
   });
-  let lastReplacement = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   return {
     ...createPermissionGate(ExpoNotifications.getPermissionsAsync, () =>
@@ -53,12 +55,8 @@ export function createNotifications(): Notifications {
         importance: ExpoNotifications.AndroidImportance.DEFAULT,
       });
     },
-    replaceReminders(reminders) {
-      // Overlapping replacements would each schedule their own set.
-      const replace = () => scheduleReminders(reminders);
-      lastReplacement = lastReplacement.then(replace, replace);
-      return lastReplacement;
-    },
+    // Overlapping replacements would each schedule their own set.
+    replaceReminders: (reminders) => enqueue(() => scheduleReminders(reminders)),
     subscribeToTaps(listener) {
       function reportTap(response: ExpoNotifications.NotificationResponse | null) {
         if (!response) return;

@@ -2,12 +2,9 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 // The class API lists, measures and deletes on the JavaScript thread; these three do not.
 import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
-import type { FileStorage } from '../../file-storage';
+import { toPromise } from '@/lib/to-promise';
 
-/** Turns the exception of a synchronous native call into a rejection. */
-export function runAsPromise<Result>(action: () => Result): Promise<Result> {
-  return new Promise((resolve) => resolve(action()));
-}
+import type { FileStorage } from '../../file-storage';
 
 /**
  * On a full disk `File.write` can stop short without an error on Android, and raises an uncatchable
@@ -28,23 +25,23 @@ export function createFileStorage(rootUri: string): FileStorage {
   // Paths.join leaves `[`, `]` and `|` unencoded, and Android's java.net.URI rejects them.
   const getUri = (path: string) =>
     [rootUri, ...path.split('/').filter(Boolean).map(encodeURIComponent)].join('/');
-  const exists = (path: string) => runAsPromise(() => Paths.info(getUri(path)).exists);
+  const exists = (path: string) => toPromise(() => Paths.info(getUri(path)).exists);
 
   return {
     getUri,
     exists,
     read: async (path) => new File(getUri(path)).bytes(),
     write: (path, bytes) =>
-      runAsPromise(() => writeThroughHandle(getUri(path), bytes, FileMode.Truncate)),
+      toPromise(() => writeThroughHandle(getUri(path), bytes, FileMode.Truncate)),
     append: (path, bytes) =>
-      runAsPromise(() => writeThroughHandle(getUri(path), bytes, FileMode.Append)),
+      toPromise(() => writeThroughHandle(getUri(path), bytes, FileMode.Append)),
     async copyFrom(sourceUri, path) {
       const destination = new File(getUri(path));
       destination.parentDirectory.create({ intermediates: true, idempotent: true });
       await new File(sourceUri).copy(destination, { overwrite: true });
     },
     createDirectory: (path) =>
-      runAsPromise(() =>
+      toPromise(() =>
         new Directory(getUri(path)).create({ intermediates: true, idempotent: true }),
       ),
     async list(directoryPath) {

@@ -1,8 +1,8 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 
 import type { Bytes } from '@/lib/bytes';
+import { toPromise } from '@/lib/to-promise';
 
-import { runAsPromise } from './file-storage';
 import { INCOMING_DIRECTORY, type IncomingFileSource } from './incoming-file-source';
 
 // "Open with" copies into an Inbox directory, and the share extension into its own store.
@@ -52,7 +52,7 @@ export function createIosIncomingFiles(): IncomingFileSource {
         size: file.exists ? file.size : null,
         read: (maxSize) => readBounded(file, maxSize),
         release: () =>
-          runAsPromise(() => {
+          toPromise(() => {
             unreleasedCopyNames.delete(copyName);
             if (file.exists) file.delete();
           }),
