@@ -10,7 +10,7 @@ import { useTheme } from './useTheme';
 
 const VARIANTS = {
   primary: { containerClass: 'bg-primary', tone: 'onPrimary' },
-  secondary: { containerClass: 'border border-border bg-surface', tone: 'default' },
+  secondary: { containerClass: 'bg-surface', tone: 'default' },
   text: { containerClass: '', tone: 'default' },
   danger: { containerClass: 'bg-danger-container', tone: 'danger' },
 } as const;
@@ -45,7 +45,8 @@ export function Button({
 }: ButtonProps) {
   const { containerClass, tone } = VARIANTS[variant];
   const contentColor = useTheme().colors[TONE_COLORS[tone]];
-  const sizeClass = isCompact ? 'min-h-touch-target px-3' : 'min-h-button px-5';
+  const sizeClass = isCompact ? 'min-h-touch-target px-3' : 'min-h-button px-4';
+  const borderClass = variant === 'secondary' ? 'border border-border' : '';
 
   return (
     <View
@@ -61,7 +62,9 @@ export function Button({
         style={styles.ripple}
         onPress={() => onPress()}
       >
-        <View className={`flex-row items-center justify-center gap-2 py-2 ${sizeClass}`}>
+        <View
+          className={`flex-row items-center justify-center gap-2 rounded-control py-2 ${sizeClass} ${borderClass}`}
+        >
           {isLoading && <ActivityIndicator size="small" color={contentColor} aria-hidden />}
           {!isLoading && icon && <Icon name={icon} tone={tone} />}
           <Text

@@ -39,6 +39,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
         <DatePickerModal
           visible
           mode="single"
+          animationType="fade"
           startWeekOnMonday
           locale={PICKER_LOCALES[language]}
           label={fieldProps.label}

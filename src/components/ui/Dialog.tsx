@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog as PaperDialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { radii, spacing } from '@/constants/design-tokens';
 
@@ -17,17 +18,26 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** Visible while it is mounted, which must be inside a Paper Portal. */
+/**
+ * Visible while it is mounted, which must be inside a Paper Portal. It uses Paper's Modal because
+ * Paper's Dialog cannot translate the label of its backdrop.
+ */
 export function Dialog({ title, message, onDismiss, actions, children }: DialogProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const keyboardHeight = useKeyboardHeight();
 
   return (
-    <PaperDialog
+    <Modal
+      overlayAccessibilityLabel={t('common.close')}
       visible
       testID="dialog"
       onDismiss={onDismiss}
-      style={[styles.dialog, { borderColor: colors.border, marginBottom: keyboardHeight }]}
+      style={{ paddingBottom: keyboardHeight }}
+      contentContainerStyle={[
+        styles.dialog,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Text variant="heading" role="heading">
@@ -37,12 +47,16 @@ export function Dialog({ title, message, onDismiss, actions, children }: DialogP
         {children}
         <View className="flex-row flex-wrap-reverse gap-2.5 pt-2">{actions}</View>
       </ScrollView>
-    </PaperDialog>
+    </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radii.sheet, borderWidth: 1, maxHeight: '85%' },
-  // Paper gives the first child of a dialog its top margin.
-  content: { gap: spacing.gap, paddingHorizontal: 20, paddingBottom: 20 },
+  dialog: {
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    maxHeight: '90%',
+    marginHorizontal: spacing.page,
+  },
+  content: { gap: spacing.gap, padding: 20 },
 });

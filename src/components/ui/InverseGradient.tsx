@@ -16,7 +16,8 @@ export function InverseGradient({ tone = 'neutral' }: { tone?: GradientTone }) {
         tone === 'neutral' ? [gradients.neutralStart, colors.surfaceInverse] : gradients[tone]
       }
       start={{ x: 1, y: 0 }}
-      end={{ x: 0.35, y: 0.75 }}
+      end={{ x: 0, y: 1 }}
+      locations={[0, 0.65]}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -45,7 +45,7 @@ export function ListRow({
       {leading}
       {/* The value moves below the title when both do not fit on one line. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
-        <View className="shrink grow basis-28 gap-0.5">
+        <View className={`shrink grow gap-0.5 ${value && !subtitle ? '' : 'basis-28'}`}>
           <Text variant="bodyStrong" tone={tone} numberOfLines={titleLineCount}>
             {title}
           </Text>

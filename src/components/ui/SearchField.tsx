@@ -82,7 +82,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
-    paddingHorizontal: 0,
+    paddingLeft: 0,
+    paddingRight: 10,
     paddingVertical: 8,
     // The container's border shows the focus.
     outlineStyle: 'solid',

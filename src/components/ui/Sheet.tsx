@@ -2,22 +2,48 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { backdropColor, radii, spacing } from '@/constants/design-tokens';
+import { backdropColor, spacing } from '@/constants/design-tokens';
 
 import { SheetContent, type SheetContentProps } from './SheetContent';
-import { useTheme } from './useTheme';
 
 interface SheetProps extends SheetContentProps {
   isOpen: boolean;
   onClose: () => void;
   /** A swipe cannot be refused, so disable it while `onClose` asks for a confirmation. */
   isSwipeToCloseEnabled?: boolean;
+}
+
+/** Keeps VoiceOver's focus off the screen behind the sheet. */
+function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View aria-modal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+// The library's own background and handle announce English labels that cannot be translated.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return (
+    <View pointerEvents="none" style={style}>
+      <View className="-mx-px flex-1 rounded-t-sheet border border-b-0 border-border bg-background" />
+    </View>
+  );
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center pb-1.5 pt-2.5">
+      <View className="h-[5px] w-10 rounded-full bg-border-strong" />
+    </View>
+  );
 }
 
 export function Sheet({
@@ -27,7 +53,6 @@ export function Sheet({
   ...contentProps
 }: SheetProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -100,11 +125,9 @@ export function Sheet({
       topInset={insets.top + spacing.gap}
       enablePanDownToClose={isSwipeToCloseEnabled}
       backdropComponent={renderBackdrop}
-      backgroundStyle={[
-        styles.background,
-        { backgroundColor: colors.background, borderColor: colors.border },
-      ]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.borderStrong }]}
+      containerComponent={SheetContainer}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <SheetContent {...contentProps} />
@@ -114,6 +137,4 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: backdropColor },
-  background: { borderRadius: radii.sheet, borderTopWidth: 1 },
-  handle: { width: 38, height: 5 },
 });

@@ -36,7 +36,8 @@ function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
       surface: colors.surface,
       onSurface: colors.text,
       surfaceVariant: colors.surfaceMuted,
-      onSurfaceVariant: colors.textSecondary,
+      // The date picker lowers the opacity of this colour, and textSecondary would lose its contrast.
+      onSurfaceVariant: colors.text,
       inverseSurface: colors.primary,
       inverseOnSurface: colors.onPrimary,
       inversePrimary: colors.onPrimary,
