@@ -1,6 +1,5 @@
+import { toPromise } from '@/lib/to-promise';
 import type { AppLock } from '@/platform/app-lock';
-
-import { toPromise } from './to-promise';
 
 export interface FakeAppLock extends AppLock {
   hasPasscode: boolean;

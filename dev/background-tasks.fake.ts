@@ -1,6 +1,5 @@
+import { toPromise } from '@/lib/to-promise';
 import type { BackgroundTasks } from '@/platform/background-tasks';
-
-import { toPromise } from './to-promise';
 
 export interface FakeBackgroundTasks extends BackgroundTasks {
   isMailSyncEnabled: boolean;

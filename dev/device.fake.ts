@@ -1,6 +1,5 @@
+import { toPromise } from '@/lib/to-promise';
 import type { Device, HapticFeedback } from '@/platform/device';
-
-import { toPromise } from './to-promise';
 
 export interface FakeDevice extends Device {
   languageCodes: string[];

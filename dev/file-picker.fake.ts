@@ -1,6 +1,5 @@
+import { toPromise } from '@/lib/to-promise';
 import type { FilePicker, IncomingFile } from '@/platform/incoming-files';
-
-import { toPromise } from './to-promise';
 
 const INCOMING_URI_PREFIX = 'incoming://';
 

@@ -1,8 +1,8 @@
+import { toPromise } from '@/lib/to-promise';
 import type { Notifications, Reminder } from '@/platform/notifications';
 
 import { createListeners } from './listeners';
 import { createFakePermissionGate, type FakePermissionGate } from './permission.fake';
-import { toPromise } from './to-promise';
 
 export interface FakeNotifications extends Notifications, FakePermissionGate {
   channelName: string | null;

@@ -1,6 +1,5 @@
+import { toPromise } from '@/lib/to-promise';
 import type { PermissionGate, PermissionStatus } from '@/platform/permission';
-
-import { toPromise } from './to-promise';
 
 export interface FakePermission {
   status: PermissionStatus;

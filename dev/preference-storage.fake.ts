@@ -1,6 +1,5 @@
+import { toPromise } from '@/lib/to-promise';
 import type { PreferenceStorage } from '@/platform/preference-storage';
-
-import { toPromise } from './to-promise';
 
 export interface FakePreferenceStorage extends PreferenceStorage {
   readonly entries: Map<string, string>;

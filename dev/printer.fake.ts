@@ -1,6 +1,5 @@
+import { toPromise } from '@/lib/to-promise';
 import type { Printer } from '@/platform/printer';
-
-import { toPromise } from './to-promise';
 
 export interface FakePrinter extends Printer {
   /** The HTML of each `renderPdf` call. */

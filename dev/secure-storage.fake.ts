@@ -1,6 +1,5 @@
+import { toPromise } from '@/lib/to-promise';
 import type { SecureStorage } from '@/platform/secure-storage';
-
-import { toPromise } from './to-promise';
 
 export interface FakeSecureStorage extends SecureStorage {
   readonly entries: Map<string, string>;
