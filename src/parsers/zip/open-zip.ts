@@ -30,6 +30,7 @@ export async function openZip(archive: Bytes): Promise<OpenedZip> {
     isOfficeFile: isOfficeFile(records),
     entries: records.map((record) => ({
       fileName: record.path.slice(record.path.lastIndexOf('/') + 1),
+      size: record.size,
       read: (maxSize) => readEntry(archive, record, maxSize),
     })),
   };

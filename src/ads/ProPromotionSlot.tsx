@@ -1,0 +1,3 @@
+export function ProPromotionSlot() {
+  return null;
+}

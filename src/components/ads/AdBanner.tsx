@@ -1,0 +1,5 @@
+import type { AdSlotId } from '@/platform/ads';
+
+export function AdBanner(_props: { slotId: AdSlotId }) {
+  return null;
+}

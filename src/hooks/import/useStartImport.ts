@@ -1,0 +1,3 @@
+export function useStartImport(): () => void {
+  return () => undefined;
+}

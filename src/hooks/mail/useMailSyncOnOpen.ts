@@ -1,0 +1,3 @@
+export function useMailSyncOnOpen(): void {
+  return;
+}

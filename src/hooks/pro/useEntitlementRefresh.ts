@@ -1,0 +1,3 @@
+export function useEntitlementRefresh(): void {
+  return;
+}

@@ -1,0 +1,15 @@
+import { useCalendarSync } from '@/hooks/calendar/useCalendarSync';
+import { useReminderSync } from '@/hooks/calendar/useReminderSync';
+import { useIncomingShares } from '@/hooks/import/useIncomingShares';
+import { useMailSyncOnOpen } from '@/hooks/mail/useMailSyncOnOpen';
+import { useEntitlementRefresh } from '@/hooks/pro/useEntitlementRefresh';
+
+/** The work that runs while the archive is open and the disclaimer is accepted. */
+export function ArchiveEffects() {
+  useEntitlementRefresh();
+  useIncomingShares();
+  useReminderSync();
+  useCalendarSync();
+  useMailSyncOnOpen();
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../service-context';
+
+export type BackupService = ReturnType<typeof createBackupService>;
+
+export function createBackupService(_context: ServiceContext) {
+  return {};
+}

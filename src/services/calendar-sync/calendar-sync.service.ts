@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../service-context';
+
+export type CalendarSyncService = ReturnType<typeof createCalendarSyncService>;
+
+export function createCalendarSyncService(_context: ServiceContext) {
+  return {};
+}

@@ -1,0 +1,78 @@
+import type { SqlExecutor } from '@/database/database';
+import { JSON_LIST, selectIds } from '@/database/sql';
+
+/** Returns the documents with everything they contain and the conflicting copies of each invoice. */
+export function listIdsWithDependents(executor: SqlExecutor, documentIds: readonly number[]) {
+  return selectIds(
+    executor,
+    `WITH RECURSIVE dependents (id) AS (
+       SELECT id FROM documents WHERE id IN ${JSON_LIST}
+       UNION SELECT documents.id FROM dependents JOIN documents ON parent_id = dependents.id
+       UNION SELECT document_id FROM dependents JOIN invoice_copies ON invoice_id = dependents.id)
+     SELECT id FROM dependents`,
+    [JSON.stringify(documentIds)],
+  );
+}
+
+export async function countListedDocuments(executor: SqlExecutor, documentIds: readonly number[]) {
+  const row = await executor.getFirst<{ documentCount: number }>(
+    `SELECT count(*) AS documentCount FROM documents WHERE id IN ${JSON_LIST} AND is_listed`,
+    [JSON.stringify(documentIds)],
+  );
+  return row?.documentCount ?? 0;
+}
+
+/** Returns the envelopes and ZIPs without a row of their own that directly hold any of the documents. */
+export function listUnlistedContainerIds(executor: SqlExecutor, documentIds: readonly number[]) {
+  const idsJson = JSON.stringify(documentIds);
+  return selectIds(
+    executor,
+    `SELECT id FROM documents WHERE NOT is_listed AND id IN (
+       SELECT parent_id FROM documents WHERE id IN ${JSON_LIST}
+       UNION SELECT container_id FROM document_links WHERE document_id IN ${JSON_LIST})`,
+    [idsJson, idsJson],
+  );
+}
+
+export function listChildSdiMessageIds(executor: SqlExecutor, containerId: number) {
+  return selectIds(
+    executor,
+    "SELECT id FROM documents WHERE parent_id = ? AND format = 'sdi-message'",
+    [containerId],
+  );
+}
+
+/** Returns those of `containerIds` that hold nothing besides SdI messages. */
+export function listContainerIdsWithoutDocuments(
+  executor: SqlExecutor,
+  containerIds: readonly number[],
+) {
+  return selectIds(
+    executor,
+    `SELECT id FROM documents AS container WHERE id IN ${JSON_LIST}
+       AND NOT EXISTS (
+         SELECT 1 FROM documents WHERE parent_id = container.id AND format <> 'sdi-message')
+       AND NOT EXISTS (SELECT 1 FROM document_links WHERE container_id = container.id)`,
+    [JSON.stringify(containerIds)],
+  );
+}
+
+/** Returns the documents that any of the envelopes signs. */
+export function listSignedDocumentIds(executor: SqlExecutor, envelopeIds: readonly number[]) {
+  return selectIds(executor, `SELECT id FROM documents WHERE envelope_id IN ${JSON_LIST}`, [
+    JSON.stringify(envelopeIds),
+  ]);
+}
+
+/** Deletes the documents and returns the ids of their originals. */
+export async function deleteDocumentRows(executor: SqlExecutor, documentIds: readonly number[]) {
+  const idsJson = JSON.stringify(documentIds);
+  // RETURNING would omit the rows that a cascade reaches first.
+  const originalIds = await selectIds(
+    executor,
+    `SELECT original_id AS id FROM documents WHERE id IN ${JSON_LIST}`,
+    [idsJson],
+  );
+  await executor.run(`DELETE FROM documents WHERE id IN ${JSON_LIST}`, [idsJson]);
+  return originalIds;
+}

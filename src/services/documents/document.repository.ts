@@ -1,0 +1,172 @@
+import type { SqlExecutor } from '@/database/database';
+import { insertRow, JSON_LIST, updateRow } from '@/database/sql';
+import { normalizeText } from '@/lib/normalize-text';
+
+import type {
+  DocumentFormat,
+  DocumentKind,
+  DocumentListing,
+  DocumentSource,
+  DocumentSummary,
+  NewDocument,
+  SignatureStatus,
+  StoredDocument,
+} from './document.types';
+
+const KIND_BY_FORMAT: Record<DocumentFormat, DocumentKind> = {
+  invoice: 'invoice',
+  envelope: 'signed',
+  email: 'email',
+  zip: 'other',
+  'sdi-message': 'other',
+  'invoice-copy': 'other',
+  file: 'other',
+};
+
+/** Selects a `DocumentSummary` from `documents` followed by `SUMMARY_JOINS`. */
+export const SUMMARY_COLUMNS = `
+  documents.id, kind, format, file_name AS fileName, mime_type AS mimeType, title, subtitle,
+  documents.date, signature_status AS signatureStatus, direction, counterparty_id AS counterpartyId,
+  document_type AS documentType, balance, currency, total_cents AS totalCents,
+  payment_status AS paymentStatus, open_cents AS openCents, due_date AS dueDate, pec_type AS pecType`;
+
+export const SUMMARY_JOINS = `
+  LEFT JOIN invoices ON invoices.document_id = documents.id
+  LEFT JOIN emails ON emails.document_id = documents.id`;
+
+function toSourceColumns(source: DocumentSource) {
+  return {
+    original_id: source.originalId,
+    file_name: source.fileName,
+    mime_type: source.mimeType,
+    imported_at: source.importedAt,
+    parent_id: source.parentId,
+    envelope_id: source.envelopeId,
+    signature_status: source.signatureStatus,
+  };
+}
+
+function toListingColumns(listing: DocumentListing) {
+  return {
+    title: listing.title,
+    sort_title: normalizeText(listing.title),
+    subtitle: listing.subtitle,
+    date: listing.date,
+    direction: listing.direction ?? 'unknown',
+    counterparty_id: listing.counterpartyId ?? null,
+    currency: listing.currency ?? null,
+    total_cents: listing.totalCents ?? null,
+    payment_status: listing.paymentStatus ?? null,
+    open_cents: listing.openCents ?? 0,
+    due_date: listing.dueDate ?? null,
+  };
+}
+
+export function insertDocument(executor: SqlExecutor, document: NewDocument): Promise<number> {
+  return insertRow(executor, 'documents', {
+    kind: KIND_BY_FORMAT[document.format],
+    format: document.format,
+    is_listed: Number(document.isListed),
+    ...toSourceColumns(document),
+    ...toListingColumns(document),
+  });
+}
+
+export function updateSource(executor: SqlExecutor, documentId: number, source: DocumentSource) {
+  return updateRow(executor, 'documents', documentId, toSourceColumns(source));
+}
+
+export function updateListing(executor: SqlExecutor, documentId: number, listing: DocumentListing) {
+  return updateRow(executor, 'documents', documentId, toListingColumns(listing));
+}
+
+export function updateEnvelope(
+  executor: SqlExecutor,
+  documentId: number,
+  envelopeId: number | null,
+  signatureStatus: SignatureStatus,
+) {
+  return updateRow(executor, 'documents', documentId, {
+    envelope_id: envelopeId,
+    signature_status: signatureStatus,
+  });
+}
+
+/** Returns the documents that exist, in the order of `documentIds`. */
+export function listDocuments(executor: SqlExecutor, documentIds: readonly number[]) {
+  return executor.getAll<StoredDocument>(
+    `SELECT ${SUMMARY_COLUMNS}, imported_at AS importedAt, parent_id AS parentId,
+       envelope_id AS envelopeId, original_id AS originalId, storage_name AS storageName,
+       hash AS fileHash, size AS fileSize
+     FROM json_each(?) AS requested
+     CROSS JOIN documents ON documents.id = requested.value
+     JOIN originals ON originals.id = original_id ${SUMMARY_JOINS}
+     ORDER BY requested.key`,
+    [JSON.stringify(documentIds)],
+  );
+}
+
+export async function findDocument(executor: SqlExecutor, documentId: number) {
+  const [document] = await listDocuments(executor, [documentId]);
+  return document ?? null;
+}
+
+/** For a document that a foreign key or the caller guarantees. */
+export async function requireDocument(executor: SqlExecutor, documentId: number) {
+  const document = await findDocument(executor, documentId);
+  if (!document) throw new Error(`documentId ${documentId} does not exist`);
+  return document;
+}
+
+export async function findDocumentByOriginal(
+  executor: SqlExecutor,
+  originalId: number | null,
+  format: DocumentFormat,
+) {
+  if (originalId === null) return null;
+  return executor.getFirst<Pick<StoredDocument, 'id' | 'importedAt' | 'signatureStatus'>>(
+    `SELECT id, imported_at AS importedAt, signature_status AS signatureStatus FROM documents
+     WHERE original_id = ? AND format = ? ORDER BY id LIMIT 1`,
+    [originalId, format],
+  );
+}
+
+/** Records that the container holds another copy of each document. */
+export async function linkDocuments(
+  executor: SqlExecutor,
+  containerId: number,
+  documentIds: readonly number[],
+): Promise<void> {
+  await executor.run(
+    `INSERT OR IGNORE INTO document_links (container_id, document_id)
+     SELECT ?, id FROM documents WHERE id IN ${JSON_LIST} AND parent_id IS NOT ?`,
+    [containerId, JSON.stringify(documentIds), containerId],
+  );
+}
+
+/** Returns what a container holds: its children and the documents it links to. */
+export function listContents(executor: SqlExecutor, containerId: number) {
+  return executor.getAll<DocumentSummary>(
+    `SELECT ${SUMMARY_COLUMNS} FROM documents ${SUMMARY_JOINS}
+     WHERE documents.id IN (
+       SELECT id FROM documents WHERE parent_id = ?
+       UNION SELECT document_id FROM document_links WHERE container_id = ?)
+     ORDER BY documents.id`,
+    [containerId, containerId],
+  );
+}
+
+/** Returns every container that holds the document, directly or not, nearest first. */
+export function listContainers(executor: SqlExecutor, documentId: number) {
+  return executor.getAll<DocumentSummary>(
+    `WITH RECURSIVE holders (id, distance) AS (
+       SELECT ?, 0
+       UNION SELECT parent_id, distance + 1 FROM documents JOIN holders USING (id)
+       UNION SELECT container_id, distance + 1 FROM document_links JOIN holders ON id = document_id)
+     SELECT ${SUMMARY_COLUMNS}
+     FROM (SELECT id, min(distance) AS distance FROM holders WHERE distance > 0 GROUP BY id) AS holder
+     CROSS JOIN documents ON documents.id = holder.id ${SUMMARY_JOINS}
+     ORDER BY distance, documents.id`,
+    [documentId],
+  );
+}

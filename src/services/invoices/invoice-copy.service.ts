@@ -1,0 +1,79 @@
+import type { SqlExecutor } from '@/database/database';
+
+import { requireDocument, updateListing, updateSource } from '../documents/document.repository';
+import { ownVatIdSetting } from '../own-id/own-id.repository';
+import { listLedgers } from '../payments/payment.repository';
+import type { ServiceContext } from '../service-context';
+import { listOwnSignatureLayers, saveSignatureLayers } from '../signatures/signature.repository';
+import { findCopy, saveCopy } from './invoice-copy.repository';
+import { requireInvoice } from './invoice.repository';
+import { readStoredBody } from './read-stored-body';
+import { replaceInvoice } from './store-invoice';
+
+/** Exchanges the files of two documents, with their containers and signatures. */
+async function swapSources(transaction: SqlExecutor, invoiceId: number, copyId: number) {
+  const invoice = await requireDocument(transaction, invoiceId);
+  const copy = await requireDocument(transaction, copyId);
+  const invoiceLayers = await listOwnSignatureLayers(transaction, invoiceId);
+  const copyLayers = await listOwnSignatureLayers(transaction, copyId);
+  await updateSource(transaction, invoiceId, copy);
+  await updateSource(transaction, copyId, invoice);
+  await updateListing(transaction, copyId, {
+    title: invoice.fileName,
+    subtitle: invoice.subtitle,
+    date: invoice.date,
+  });
+  await saveSignatureLayers(transaction, invoiceId, copyLayers);
+  await saveSignatureLayers(transaction, copyId, invoiceLayers);
+  return { invoiceFileName: copy.fileName };
+}
+
+export type InvoiceCopyService = ReturnType<typeof createInvoiceCopyService>;
+
+/** Lets the user choose between an invoice and a conflicting copy. Both files are always kept. */
+export function createInvoiceCopyService(context: ServiceContext) {
+  const { database, originalService } = context;
+
+  async function getVersions(copyId: number) {
+    const copy = await findCopy(database, copyId);
+    if (!copy) return null;
+    const { bodyIndex } = await requireInvoice(database, copy.invoiceId);
+    return {
+      copy,
+      currentBody: await readStoredBody(context, copy.invoiceId, bodyIndex),
+      copyBody: await readStoredBody(context, copyId, copy.bodyIndex),
+    };
+  }
+
+  return {
+    getVersions,
+
+    async keepCurrentVersion(copyId: number) {
+      const copy = await findCopy(database, copyId);
+      if (copy) await saveCopy(database, { ...copy, isReviewed: true });
+    },
+
+    /** The copy becomes the invoice, and the invoice's previous file becomes the copy. */
+    adoptCopy: (copyId: number) =>
+      originalService.runExclusive(async () => {
+        const versions = await getVersions(copyId);
+        if (!versions) throw new Error(`copyId ${copyId} does not exist`);
+        const { copy, currentBody, copyBody } = versions;
+
+        await database.runTransaction(async (transaction) => {
+          const [ledger] = await listLedgers(transaction, [copy.invoiceId]);
+          if (!ledger) throw new Error(`invoiceId ${copy.invoiceId} does not exist`);
+          const { invoiceFileName } = await swapSources(transaction, copy.invoiceId, copyId);
+          await saveCopy(transaction, {
+            ...copy,
+            bodyIndex: currentBody.bodyIndex,
+            isReviewed: true,
+          });
+          await replaceInvoice(transaction, ledger, copyBody, {
+            fileName: invoiceFileName,
+            ownVatId: await ownVatIdSetting.read(transaction),
+          });
+        });
+      }),
+  };
+}

@@ -1,0 +1,48 @@
+import type { SqlExecutor } from '@/database/database';
+import { isPresent } from '@/lib/arrays';
+import { createTimeSlicer } from '@/lib/scheduling';
+
+import { deleteUnusedContacts } from '../contacts/counterparty.repository';
+import { normalizeVatId } from '../contacts/party-key';
+import { requireDocument } from '../documents/document.repository';
+import {
+  listInvoiceIdsChangingDirection,
+  listInvoiceLines,
+  requireInvoice,
+} from '../invoices/invoice.repository';
+import { relistInvoice } from '../invoices/store-invoice';
+import { listLedgers } from '../payments/payment.repository';
+import type { ServiceContext } from '../service-context';
+import { ownVatIdSetting } from './own-id.repository';
+
+async function recomputeDirections(transaction: SqlExecutor, ownVatId: string | null) {
+  const invoiceIds = await listInvoiceIdsChangingDirection(transaction, ownVatId);
+  const previousContactIds: (number | null)[] = [];
+  const yieldWhenDue = createTimeSlicer();
+  for (const ledger of await listLedgers(transaction, invoiceIds)) {
+    const { fileName, counterpartyId } = await requireDocument(transaction, ledger.invoiceId);
+    const { content } = await requireInvoice(transaction, ledger.invoiceId);
+    const lines = await listInvoiceLines(transaction, ledger.invoiceId);
+    await relistInvoice(transaction, { ...content, lines }, ledger, { fileName, ownVatId });
+    previousContactIds.push(counterpartyId);
+    await yieldWhenDue();
+  }
+  // Until the ID is known, the user appears as a supplier of their own invoices.
+  await deleteUnusedContacts(transaction, previousContactIds.filter(isPresent));
+}
+
+export type OwnIdService = ReturnType<typeof createOwnIdService>;
+
+export function createOwnIdService({ database }: ServiceContext) {
+  return {
+    getOwnVatId: () => ownVatIdSetting.read(database),
+
+    /** Accepts the ID with or without `IT`, and recomputes directions and counterparties. */
+    setOwnVatId: (input: string | null) =>
+      database.runTransaction(async (transaction) => {
+        const ownVatId = input ? normalizeVatId(input) : null;
+        await ownVatIdSetting.write(transaction, ownVatId);
+        await recomputeDirections(transaction, ownVatId);
+      }),
+  };
+}

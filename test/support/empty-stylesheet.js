@@ -1,0 +1,2 @@
+// Stands in for global.css, which only the bundler compiles.
+module.exports = {};
