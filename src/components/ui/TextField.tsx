@@ -4,6 +4,7 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
+  type BlurEvent,
   type TextInput as NativeTextInput,
   type TextInputProps,
 } from 'react-native';
@@ -84,7 +85,7 @@ export function TextField({
             inputProps.multiline ? { minHeight: height * 2 } : { height },
           ]}
           onFocus={registerTarget}
-          onBlur={(event) => {
+          onBlur={(event: BlurEvent) => {
             unregisterTarget(event);
             onBlur?.();
           }}
