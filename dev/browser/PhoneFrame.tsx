@@ -10,12 +10,16 @@ export function PhoneFrame() {
 
   return (
     <View style={styles.page}>
-      <iframe
-        title="Faldone"
-        src="/"
-        style={frameStyle}
-        onLoad={(event) => setControls(event.currentTarget.contentWindow?.faldonePreview?.controls)}
-      />
+      <View style={styles.bezel}>
+        <iframe
+          title="Faldone"
+          src="/"
+          style={frameStyle}
+          onLoad={(event) =>
+            setControls(event.currentTarget.contentWindow?.faldonePreview?.controls)
+          }
+        />
+      </View>
       <View style={styles.panel}>{controls && <ControlPanel controls={controls} />}</View>
     </View>
   );
@@ -25,8 +29,7 @@ const frameStyle: CSSProperties = {
   width: 390,
   height: 844,
   maxHeight: 'calc(100vh - 48px)',
-  border: '8px solid #1C2024',
-  borderRadius: 48,
+  border: 0,
 };
 
 const styles = StyleSheet.create({
@@ -39,5 +42,6 @@ const styles = StyleSheet.create({
     padding: 16,
     backgroundColor: '#D9DAD5',
   },
+  bezel: { padding: 8, borderRadius: 16, backgroundColor: '#1C2024' },
   panel: { width: 400, maxHeight: '100%' },
 });

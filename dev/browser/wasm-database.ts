@@ -1,4 +1,4 @@
-import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 
 import type { Bytes } from '@/lib/bytes';
 import type { RunResult, SqlValue } from '@/platform/sqlite';
@@ -22,7 +22,7 @@ let sqliteLoad: Promise<Sqlite3Static> | undefined;
 export async function openWasmDatabase(): Promise<WasmDatabase> {
   sqliteLoad ??= sqliteModule.then((module) => module.default());
   const { capi, oo1, wasm } = await sqliteLoad;
-  const database: Database = new oo1.DB(':memory:');
+  const database = new oo1.DB(':memory:');
 
   return {
     query: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>

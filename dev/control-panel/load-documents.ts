@@ -13,6 +13,7 @@ import type { SampleFile } from '../samples/sample.types';
 const PAID_AFTER_DAY_COUNT = 31;
 /** So that the archive shows overdue invoices. */
 const OLD_UNPAID_INVOICE_COUNT = 2;
+const ADVANCE_PAYMENT_RATIO = 0.3;
 
 const getToday = ({ platform }: DevSession) => toIsoDate(platform.clock.getNow());
 
@@ -38,6 +39,14 @@ export async function loadSampleDocuments(
   );
   const paidIds = oldInvoices.slice(OLD_UNPAID_INVOICE_COUNT).map(({ id }) => id);
   await paymentService.setPaymentStatus(paidIds, 'paid');
+
+  const largestReceivable = await database.getFirst<{ id: number; openCents: number }>(
+    `SELECT id, open_cents AS openCents FROM documents
+     WHERE payment_status = 'unpaid' AND direction = 'issued' ORDER BY open_cents DESC`,
+  );
+  if (!largestReceivable) return;
+  const { id, openCents } = largestReceivable;
+  await paymentService.setPaidAmount(id, Math.round(openCents * ADVANCE_PAYMENT_RATIO));
 }
 
 export function loadStressDocuments(session: DevSession): Promise<void> {

@@ -38,6 +38,11 @@ export async function createPreviewDriver(page: Page, language: Language) {
       await page.waitForFunction(({ session }) => session.navigationRef.isReady(), handle);
     },
 
+    getRouteName: () =>
+      handle.evaluate(({ session: { navigationRef } }) =>
+        navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined,
+      ),
+
     navigate: (...[name, params]: Route) =>
       handle.evaluate(
         ({ session }, payload) => session.navigationRef.dispatch({ type: 'NAVIGATE', payload }),
