@@ -1,3 +1,76 @@
 import type { paymentsText as english } from '../en/payments';
 
-export const paymentsText: typeof english = {};
+export const paymentsText: typeof english = {
+  title: 'Pagamento',
+  status: 'Stato del pagamento',
+  creditStatus: { unpaid: 'Aperta', partial: 'Saldata in parte', paid: 'Saldata' },
+  figures: {
+    due: 'Scadenza',
+    nextDue: 'Prossima rata',
+    status: 'Stato',
+    nothingPayable: 'Niente da pagare',
+    received: 'Da pagare',
+    issued: 'Da incassare',
+    credit: 'Da saldare',
+  },
+  dueToday: 'Oggi',
+  dueIn_one: 'Domani',
+  dueIn_other: 'Tra {{count}} giorni',
+  overdueBy_one: 'Scaduta ieri',
+  overdueBy_other: 'Scaduta da {{count}} giorni',
+  noDueDate: 'Senza scadenza',
+  estimatedDueDate: 'Calcolata dalla data della fattura',
+  statedDueDate: 'In fattura: {{date}}',
+  paidSoFar: 'Pagati {{amount}}',
+  paymentCode: 'Codice di pagamento {{value}}',
+  beneficiaryName: 'Beneficiario: {{value}}',
+  instalmentCheckbox: 'Pagata: {{date}}, {{amount}}',
+  noPaymentData: 'La fattura non indica modalità di pagamento né scadenze.',
+  selfInvoice: 'È un’autofattura: non ha importi da pagare né scadenze.',
+  credit: 'È un credito: non ha scadenze e resta aperto finché non lo segni come saldato.',
+  handling: {
+    'direct-debit': 'Il fornitore la addebita sul tuo conto. Non serve un bonifico.',
+    'bank-collection':
+      'La banca del fornitore presenta una RiBa alla tua banca, dove la autorizzi. Non serve un bonifico.',
+  },
+  amountPrompt: {
+    title: 'Quanto è stato pagato?',
+    creditTitle: 'Quanto è stato saldato?',
+    message: 'L’importo intero è {{amount}}.',
+    label: 'Importo finora',
+    invalid: 'Scrivi un importo maggiore di zero, ad esempio {{example}}.',
+    tooLarge: 'È più dell’importo intero, che è {{amount}}.',
+  },
+  iban: {
+    label: 'IBAN',
+    invalidTitle: 'Questo IBAN non è valido',
+    invalidMessage:
+      'L’IBAN che finisce con {{ending}} non supera il controllo delle cifre. Chiedi quello giusto prima di ogni bonifico.',
+    changedTitle: 'Nuovo IBAN per questo fornitore',
+    changedMessage_one:
+      'In una fattura precedente finiva con {{previousEnding}}, qui con {{ending}}. Chiedi conferma al fornitore prima di pagare.',
+    changedMessage_other:
+      'In {{count}} fatture precedenti finiva con {{previousEnding}}, qui con {{ending}}. Chiedi conferma al fornitore prima di pagare.',
+    changedBankMessage:
+      'Le fatture precedenti usavano {{previousIban}}, uguale solo nelle ultime cifre. Chiedi conferma al fornitore prima di pagare.',
+    confirm: 'Questo IBAN è corretto',
+    confirmTitle: 'Questo IBAN è corretto?',
+    confirmMessage: '{{iban}}\n\nFaldone non te lo segnalerà più per questo fornitore.',
+    confirmAction: 'È corretto',
+    copyAnyway: 'Copia comunque',
+  },
+  sheet: {
+    open: 'Paga',
+    title: 'Paga {{amount}}',
+    instalment: 'Rata {{position}} di {{count}}',
+    due: 'Scadenza {{date}}',
+    beneficiary: 'Beneficiario',
+    amount: 'Importo',
+    reference: 'Causale',
+    qrCode: 'Codice QR SEPA per questo bonifico',
+    euroOnly: 'Il codice QR SEPA è disponibile solo per i bonifici in euro.',
+    showDetails: 'Mostra comunque i dati',
+    markPaid: 'Segna come pagata',
+    markInstalmentPaid: 'Segna la rata come pagata',
+  },
+};

@@ -1,0 +1,123 @@
+import { getCodeLabel } from '@/locales/code-labels';
+import type { invoiceText } from '@/locales/en/invoice';
+import type {
+  InvoiceLine,
+  PensionFund,
+  PriceAdjustment,
+  Withholding,
+} from '@/parsers/fatturapa/fatturapa.types';
+
+import { toSignedCents } from '../payments/payment-rules';
+import type { InvoiceContent } from './invoice.types';
+import { joinTexts, type ViewContext } from './view-text';
+
+type TotalKey = keyof typeof invoiceText.totals;
+
+export interface AmountRow {
+  label: string;
+  /** A second line below the label. */
+  note?: string;
+  value: string;
+  isEmphasized?: boolean;
+}
+
+/** Returns the VAT nature in words when there is one, else the rate. */
+export function describeVat(
+  { vatRate, vatNature }: Pick<InvoiceLine, 'vatRate' | 'vatNature'>,
+  { t, formatters }: ViewContext,
+): string | null {
+  if (vatNature) {
+    const label = getCodeLabel(t, 'vatNature', vatNature);
+    return label === vatNature ? label : `${label} (${vatNature})`;
+  }
+  return vatRate && t('invoice.vatRate', { rate: formatters.formatPercentage(vatRate) });
+}
+
+export function buildAdjustmentRow(
+  { type, percentage, amount }: PriceAdjustment,
+  { t, formatters, currency }: ViewContext,
+): AmountRow {
+  return {
+    label: t(`invoice.adjustment.${type}`),
+    value: joinTexts([
+      percentage && formatters.formatPercentage(percentage),
+      amount && formatters.formatUnitPrice(amount, currency),
+    ]),
+  };
+}
+
+export function buildVatSummary({ vatSummary }: InvoiceContent, context: ViewContext) {
+  const { t, formatters, currency } = context;
+  return vatSummary.map((row) => ({
+    label: describeVat(row, context) ?? t('invoice.totals.vat'),
+    note: joinTexts([
+      // `I`, due immediately, is the rule and says nothing.
+      row.chargeability !== 'I' &&
+        row.chargeability &&
+        getCodeLabel(t, 'chargeability', row.chargeability),
+      row.legalReference,
+    ]),
+    taxable: formatters.formatMoney(row.taxableCents, currency),
+    vat: formatters.formatMoney(row.vatCents, currency),
+  }));
+}
+
+function buildContributionRow(
+  { type, rate, amountCents }: Withholding | PensionFund,
+  codeList: 'withholdingType' | 'pensionFund',
+  { t, formatters, currency }: ViewContext,
+): AmountRow {
+  return {
+    label: t(`invoice.fields.${codeList === 'pensionFund' ? 'pensionFunds' : 'withholdings'}`),
+    note: joinTexts([
+      type && getCodeLabel(t, codeList, type),
+      rate && formatters.formatPercentage(rate),
+    ]),
+    value: formatters.formatMoney(amountCents, currency),
+  };
+}
+
+/** Returns the rows up to the total, then the steps to the amount payable, in the file's sign. */
+export function buildTotals(content: InvoiceContent, context: ViewContext): AmountRow[] {
+  const { t, formatters, currency } = context;
+  const { amounts, stampDuty, roundingCents } = content;
+  const buildRow = (key: TotalKey, cents: number | null): AmountRow => ({
+    label: t(`invoice.totals.${key}`),
+    value:
+      cents === null
+        ? t('invoice.totals.stampDutyDeclared')
+        : formatters.formatMoney(cents, currency),
+  });
+  const withholdingRows = content.withholdings.map((withholding) =>
+    buildContributionRow(withholding, 'withholdingType', context),
+  );
+  const isWithholdingAStep = amounts.payableSteps.some(({ type }) => type === 'withholding');
+
+  const totalRows = [
+    ...content.pensionFunds.map((fund) => buildContributionRow(fund, 'pensionFund', context)),
+    buildRow('taxable', amounts.taxableCents),
+    buildRow('vat', amounts.vatCents),
+    ...(stampDuty ? [buildRow('stampDuty', stampDuty.amountCents)] : []),
+    ...content.adjustments.map((adjustment) => buildAdjustmentRow(adjustment, context)),
+    ...(roundingCents ? [buildRow('rounding', roundingCents)] : []),
+    ...(isWithholdingAStep ? [] : withholdingRows),
+    { ...buildRow('total', amounts.totalCents), isEmphasized: true },
+  ];
+  if (amounts.payableSteps.length === 0) return totalRows;
+
+  const withholdingNote = joinTexts(
+    withholdingRows.map(({ note, value }) =>
+      joinTexts([note, withholdingRows.length > 1 && value]),
+    ),
+    '; ',
+  );
+  const payableKey = amounts.balance === 'credit' ? 'credited' : 'payable';
+  return [
+    ...totalRows,
+    ...amounts.payableSteps.map(({ type, amountCents }) => ({
+      ...buildRow(type, toSignedCents(amounts, amountCents)),
+      note: type === 'withholding' ? withholdingNote : undefined,
+    })),
+    { ...buildRow(payableKey, toSignedCents(amounts, amounts.payableCents)), isEmphasized: true },
+  ];
+}
