@@ -12,6 +12,9 @@ import { createPermissionGate } from './permission-gate';
 const CALENDAR_NAME = 'Faldone';
 const CALENDAR_COLOR = '#2F7D52';
 
+/** The library's type omits that both systems return null for empty notes. */
+type StoredEvent = Omit<Calendar.Event, 'notes'> & { notes: string | null };
+
 /** What differs between EventKit and Android's calendar provider. */
 interface CalendarSystem {
   isOwnCalendar(calendar: Calendar.Calendar): boolean;
@@ -21,12 +24,14 @@ interface CalendarSystem {
   toDate(startDate: Date): IsoDate;
 }
 
+// iOS reports `local` and Android `LOCAL`.
+const isLocalSource = ({ type }: Calendar.Source) => type.toLowerCase() === 'local';
+
 const iosCalendarSystem: CalendarSystem = {
-  isOwnCalendar: ({ title, source }) =>
-    title === CALENDAR_NAME && source.type === Calendar.SourceType.LOCAL,
+  isOwnCalendar: ({ title, source }) => title === CALENDAR_NAME && isLocalSource(source),
   async getCalendarDetails() {
     const sources = await Calendar.getSourcesAsync();
-    const localSource = sources.find(({ type }) => type === Calendar.SourceType.LOCAL);
+    const localSource = sources.find(isLocalSource);
     // Without a sourceId the library picks the default account, which uploads the titles.
     if (!localSource) throw new Error(`None of the ${sources.length} calendar sources is local`);
     return { entityType: Calendar.EntityTypes.EVENT, sourceId: localSource.id };
@@ -40,7 +45,7 @@ const iosCalendarSystem: CalendarSystem = {
 const toUtcMidnight = (date: IsoDate) => new Date(`${date}T00:00:00Z`);
 
 const androidCalendarSystem: CalendarSystem = {
-  isOwnCalendar: ({ source }) => source.name === CALENDAR_NAME && source.type === 'LOCAL',
+  isOwnCalendar: ({ source }) => source.name === CALENDAR_NAME && isLocalSource(source),
   getCalendarDetails: () =>
     Promise.resolve({
       name: CALENDAR_NAME,
@@ -116,7 +121,7 @@ export const phoneCalendar: DeviceCalendar = {
   async listEvents(date) {
     const calendarId = await findCalendarId();
     if (calendarId === null) return [];
-    const events = await Calendar.getEventsAsync(
+    const events: StoredEvent[] = await Calendar.getEventsAsync(
       [calendarId],
       system.getDayStart(date),
       system.getDayStart(addCalendarDays(date, 1)),
@@ -124,7 +129,7 @@ export const phoneCalendar: DeviceCalendar = {
     // iOS also returns the events that only touch the range.
     return events
       .filter(({ startDate }) => system.toDate(new Date(startDate)) === date)
-      .map(({ id, title, notes }) => ({ id, title, date, notes: notes || '' }));
+      .map(({ id, title, notes }) => ({ id, title, date, notes: notes ?? '' }));
   },
   async deleteCalendar() {
     const calendarId = await findCalendarId();

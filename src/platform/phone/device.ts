@@ -27,7 +27,7 @@ export function createDevice(): Device {
       HAPTIC_PLAYERS[feedback]().catch(() => undefined);
     },
     // An unknown state counts as connected, so that the caller's own attempt decides.
-    isConnected: async () => (await NetInfo.fetch()).isConnected !== false,
+    isConnected: async () => (await NetInfo.refresh()).isConnected !== false,
     // `canOpenURL` needs each scheme declared in the native configuration; opening does not.
     openUrl: (url) =>
       Linking.openURL(url).then(
