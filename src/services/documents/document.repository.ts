@@ -23,6 +23,15 @@ const KIND_BY_FORMAT: Record<DocumentFormat, DocumentKind> = {
   file: 'other',
 };
 
+export interface DeletionCounts {
+  /** Other rows of Documents. */
+  dependentCount: number;
+  copyCount: number;
+  /** Includes the requested ones. */
+  invoiceCount: number;
+  deadlineCount: number;
+}
+
 /** Selects a `DocumentSummary` from `documents` followed by `SUMMARY_JOINS`. */
 export const SUMMARY_COLUMNS = `
   documents.id, kind, format, file_name AS fileName, mime_type AS mimeType, title, subtitle,
@@ -154,6 +163,50 @@ export function listContents(executor: SqlExecutor, containerId: number) {
      ORDER BY documents.id`,
     [containerId, containerId],
   );
+}
+
+/**
+ * Returns the first `limit` contents as the user sees them, SdI messages last: an envelope without
+ * a row of its own is replaced by what it signs. Each row carries the count of all of them.
+ */
+export function listVisibleContents(executor: SqlExecutor, containerId: number, limit: number) {
+  return executor.getAll<DocumentSummary & { contentCount: number }>(
+    `WITH direct (id) AS (
+         SELECT id FROM documents WHERE parent_id = ?
+         UNION SELECT document_id FROM document_links WHERE container_id = ?),
+       envelopes (id) AS (
+         SELECT id FROM direct CROSS JOIN documents USING (id)
+         WHERE format = 'envelope' AND NOT is_listed),
+       visible (id) AS (
+         SELECT id FROM direct WHERE id NOT IN envelopes
+         UNION SELECT id FROM documents WHERE parent_id IN envelopes
+         UNION SELECT document_id FROM document_links WHERE container_id IN envelopes)
+     SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM visible) AS contentCount
+     FROM visible CROSS JOIN documents ON documents.id = visible.id ${SUMMARY_JOINS}
+     ORDER BY format = 'sdi-message', documents.id LIMIT CAST(? AS INTEGER)`,
+    [containerId, containerId, limit],
+  );
+}
+
+/** Counts what the user would lose with `deletedIds`, besides the `requestedIds` among them. */
+export async function countDeletedItems(
+  executor: SqlExecutor,
+  deletedIds: readonly number[],
+  requestedIds: readonly number[],
+): Promise<DeletionCounts> {
+  const counts = await executor.getFirst<DeletionCounts>(
+    `WITH deleted AS (
+         SELECT id, format, is_listed, id IN ${JSON_LIST} AS is_requested
+         FROM documents WHERE id IN ${JSON_LIST})
+     SELECT count(*) FILTER (WHERE is_listed AND NOT is_requested) AS dependentCount,
+       count(*) FILTER (WHERE format = 'invoice-copy' AND NOT is_requested) AS copyCount,
+       count(*) FILTER (WHERE format = 'invoice') AS invoiceCount,
+       (SELECT count(*) FROM deadlines WHERE invoice_id IN (SELECT id FROM deleted)) AS deadlineCount
+     FROM deleted`,
+    [JSON.stringify(requestedIds), JSON.stringify(deletedIds)],
+  );
+  if (!counts) throw new Error('countDeletedItems returned no row');
+  return counts;
 }
 
 /** Returns every container that holds the document, directly or not, nearest first. */

@@ -1,10 +1,17 @@
 import { findEmail } from '../emails/email.repository';
-import { findSdiMessage } from '../sdi/sdi.repository';
+import { findSdiMessage, listInvoiceIdsOfMessage } from '../sdi/sdi.repository';
 import type { ServiceContext } from '../service-context';
 import { listSignatureLayers } from '../signatures/signature.repository';
 import { deleteWithDependents } from './delete-documents';
-import { countListedDocuments, listIdsWithDependents } from './deletion.repository';
-import { findDocument, listContainers, listContents, requireDocument } from './document.repository';
+import { listIdsWithDependents } from './deletion.repository';
+import {
+  countDeletedItems,
+  findDocument,
+  listContainers,
+  listDocuments,
+  listVisibleContents,
+  requireDocument,
+} from './document.repository';
 
 export type DocumentService = ReturnType<typeof createDocumentService>;
 
@@ -19,7 +26,15 @@ export function createDocumentService({ database, originalService }: ServiceCont
     /** Outermost first: the layers of the document's envelope, then its own. */
     getSignatureLayers: (documentId: number) => listSignatureLayers(database, documentId),
 
-    listContents: (containerId: number) => listContents(database, containerId),
+    async listInvoicesOfMessage(messageId: number) {
+      return listDocuments(database, await listInvoiceIdsOfMessage(database, messageId));
+    },
+
+    /** Returns the first `limit` documents inside a container, and how many there are in all. */
+    async listContents(containerId: number, limit = Number.MAX_SAFE_INTEGER) {
+      const documents = await listVisibleContents(database, containerId, limit);
+      return { documents, totalCount: documents[0]?.contentCount ?? 0 };
+    },
 
     listContainers: (documentId: number) => listContainers(database, documentId),
 
@@ -29,12 +44,10 @@ export function createDocumentService({ database, originalService }: ServiceCont
       return { fileName, mimeType, bytes: await originalService.readOriginal(storageName) };
     },
 
-    /** Returns how many other rows of Documents a deletion of `documentIds` would remove. */
-    async countDependents(documentIds: readonly number[]) {
-      const requestedIds = new Set(documentIds);
+    /** Counts what goes with `documentIds` when they are deleted. */
+    async previewDeletion(documentIds: readonly number[]) {
       const deletedIds = await listIdsWithDependents(database, documentIds);
-      const dependentIds = deletedIds.filter((id) => !requestedIds.has(id));
-      return countListedDocuments(database, dependentIds);
+      return countDeletedItems(database, deletedIds, documentIds);
     },
 
     deleteDocuments: (documentIds: readonly number[]) =>
