@@ -8,7 +8,7 @@ import type { Platform } from '@/platform/platform';
 import { createFakes } from '../fakes';
 import { createFakeMailClient } from '../mail.fake';
 import { TEST_TRUSTED_LIST } from '../test-authority';
-import { toPromise } from '../to-promise';
+import { toPromise } from '@/lib/to-promise';
 import { createNodeFiles, readFileBytes } from './node-files';
 import { createNodeSqlite } from './node-sqlite';
 

@@ -7,7 +7,7 @@ import type { Files, FileStorage } from '@/platform/file-storage';
 import type { IncomingFile } from '@/platform/incoming-files';
 
 import { findIncomingFileContent } from '../file-picker.fake';
-import { toPromise } from '../to-promise';
+import { toPromise } from '@/lib/to-promise';
 
 export function readFileBytes(filePath: string): Bytes {
   const { buffer, byteOffset, length } = fs.readFileSync(filePath);

@@ -4,7 +4,7 @@ import { Database } from '@signalapp/sqlcipher';
 
 import type { Sqlite, SqlValue } from '@/platform/sqlite';
 
-import { toPromise } from '../to-promise';
+import { toPromise } from '@/lib/to-promise';
 
 type BoundValues = Parameters<ReturnType<Database['prepare']>['run']>[0];
 
