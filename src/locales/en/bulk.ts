@@ -1,1 +1,35 @@
-export const bulkText = {};
+export const bulkText = {
+  selectedCount_one: '{{count}} selected',
+  selectedCount_other: '{{count}} selected',
+  selectAll: 'Select all',
+  selectAllResults: 'Select all results',
+  actions: { tag: 'Tag', status: 'Status', pdf: 'PDF' },
+  statusTitle: 'Payment status',
+  mark: { paid: 'Mark as paid', unpaid: 'Mark as unpaid' },
+  unpaidDescription: 'Also clears partial payments',
+  marked: {
+    paid_one: '{{count}} invoice marked as paid',
+    paid_other: '{{count}} invoices marked as paid',
+    unpaid_one: '{{count}} invoice marked as unpaid',
+    unpaid_other: '{{count}} invoices marked as unpaid',
+  },
+  nothingChanged: 'There was nothing to change',
+  undone: 'Change undone',
+  saving: 'Saving the change',
+  exporting: 'Creating the PDFs',
+  stop: 'Stop',
+  exportFailed: 'The PDFs were not created. Check the free space on this phone and try again.',
+  paidUpTo: {
+    title: 'Mark as paid up to a date',
+    overdueCount_one: '{{count}} invoice is past due',
+    overdueCount_other: '{{count}} invoices are past due',
+    date: 'Paid up to and including',
+    explanation:
+      'Applies to this import. Later instalments stay open. Invoices and credit notes without a due date count from their own date.',
+    submit_one: 'Update {{count}} invoice',
+    submit_other: 'Update {{count}} invoices',
+    nothingDue: 'Nothing is due by this date',
+    result_one: '{{count}} invoice marked as paid up to {{date}}',
+    result_other: '{{count}} invoices marked as paid up to {{date}}',
+  },
+};

@@ -1,1 +1,39 @@
-export const tagsText = {};
+export const tagsText = {
+  title: 'Tags',
+  add: 'Add a tag',
+  submit: 'Add',
+  showAll: 'All tags',
+  name: 'Tag name',
+  nameExample: 'Office, car, project…',
+  suggested: 'Suggested',
+  applied: 'Already applied',
+  added_one: '“{{name}}” added to {{count}} document',
+  added_other: '“{{name}}” added to {{count}} documents',
+  removed_one: '“{{name}}” removed from {{count}} document',
+  removed_other: '“{{name}}” removed from {{count}} documents',
+  loadFailed: 'The tags could not be loaded.',
+  tagCount_one: '{{count}} tag',
+  tagCount_other: '{{count}} tags',
+  resultsOverline: 'Tag',
+  actionsFor: 'Actions for {{name}}',
+  renameTitle: 'Rename the tag',
+  problems: {
+    empty: 'Type a name for the tag.',
+    'too-long': 'Use at most {{maxLength}} characters.',
+    taken: 'You already have a tag with this name.',
+  },
+  deletion: {
+    title: 'Delete “{{name}}”?',
+    message_one: 'It is removed from {{count}} document, which stays in your archive.',
+    message_other: 'It is removed from {{count}} documents, which stay in your archive.',
+  },
+  empty: {
+    title: 'No tags yet',
+    message: 'Add a tag from a document, or press and hold one in the list to tag several.',
+    action: 'Go to Documents',
+  },
+  readOnly: {
+    message: 'Your tags stay on your documents. Changing them needs PRO.',
+    action: 'See the plans',
+  },
+};

@@ -1,3 +1,37 @@
 import type { bulkText as english } from '../en/bulk';
 
-export const bulkText: typeof english = {};
+export const bulkText: typeof english = {
+  selectedCount_one: '{{count}} selezionato',
+  selectedCount_other: '{{count}} selezionati',
+  selectAll: 'Tutti',
+  selectAllResults: 'Seleziona tutti i risultati',
+  actions: { tag: 'Etichetta', status: 'Stato', pdf: 'PDF' },
+  statusTitle: 'Stato del pagamento',
+  mark: { paid: 'Segna come pagate', unpaid: 'Segna come non pagate' },
+  unpaidDescription: 'Azzera anche i pagamenti parziali',
+  marked: {
+    paid_one: '{{count}} fattura segnata come pagata',
+    paid_other: '{{count}} fatture segnate come pagate',
+    unpaid_one: '{{count}} fattura segnata come non pagata',
+    unpaid_other: '{{count}} fatture segnate come non pagate',
+  },
+  nothingChanged: 'Non c’era nulla da modificare',
+  undone: 'Modifica annullata',
+  saving: 'Salvataggio in corso',
+  exporting: 'Creazione dei PDF',
+  stop: 'Interrompi',
+  exportFailed: 'I PDF non sono stati creati. Controlla lo spazio libero sul telefono e riprova.',
+  paidUpTo: {
+    title: 'Segna come pagate fino a una data',
+    overdueCount_one: '{{count}} fattura risulta scaduta',
+    overdueCount_other: '{{count}} fatture risultano scadute',
+    date: 'Pagate fino al giorno (compreso)',
+    explanation:
+      'Vale per questa importazione. Le rate successive restano aperte. Per fatture e note di credito senza scadenza conta la data del documento.',
+    submit_one: 'Aggiorna {{count}} fattura',
+    submit_other: 'Aggiorna {{count}} fatture',
+    nothingDue: 'Nessuna scadenza entro questa data',
+    result_one: '{{count}} fattura segnata come pagata fino al {{date}}',
+    result_other: '{{count}} fatture segnate come pagate fino al {{date}}',
+  },
+};

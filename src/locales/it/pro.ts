@@ -1,3 +1,79 @@
 import type { proText as english } from '../en/pro';
 
-export const proText: typeof english = {};
+export const proText: typeof english = {
+  name: 'Faldone PRO',
+  headline: 'Le fatture si\narchiviano da sole.',
+  benefits: {
+    mail: 'Importazione automatica da PEC e IMAP',
+    calendar: 'Scadenze nel calendario del telefono',
+    tags: 'Etichette e azioni su più documenti',
+    accountant: 'Esportazione per il commercialista',
+    ads: 'Nessuna pubblicità',
+  },
+  plans: { annual: 'Annuale', monthly: 'Mensile' },
+  planList: 'Piani',
+  price: { annual: '{{price}} / anno', monthly: '{{price}} / mese' },
+  monthlyEquivalent: '{{price}} al mese',
+  cancelAnyTime: 'Disdici quando vuoi',
+  trialOffer: {
+    annual: 'Gratis per 30 giorni, poi {{price}} all’anno.',
+    monthly: 'Gratis per 30 giorni, poi {{price}} al mese.',
+  },
+  offer: { annual: '{{price}} all’anno.', monthly: '{{price}} al mese.' },
+  documentsStay: 'Se disdici, i documenti restano tuoi.',
+  renewalTerms:
+    'L’abbonamento viene addebitato sul tuo account dello store e si rinnova automaticamente, salvo disdetta dalle impostazioni dello store almeno 24 ore prima della fine della prova o del periodo.',
+  termsLink: 'Termini d’uso',
+  privacyLink: 'Informativa privacy',
+  buy: 'Acquista · {{price}}',
+  buyWithTrial: 'Acquista · 30 giorni gratis',
+  restore: 'Ripristina',
+  restorePurchases: 'Ripristina gli acquisti',
+  manage: 'Gestisci l’abbonamento',
+  activated: 'PRO è attivo. Grazie!',
+  lapsed: 'Il tuo abbonamento PRO è terminato: non è stato modificato nulla.',
+  manageFailed: 'Lo store non si è aperto. Gestisci l’abbonamento dall’app dello store.',
+  notices: {
+    slow: {
+      title: 'Lo store tarda a rispondere',
+      message: 'I prezzi compariranno appena risponde. Puoi anche riprovare.',
+    },
+    unreachable: {
+      title: 'Lo store non è raggiungibile',
+      message: 'Controlla la connessione e riprova. I tuoi documenti restano disponibili offline.',
+    },
+    failed: {
+      title: 'L’acquisto non è andato a buon fine',
+      message: 'Controlla la connessione e riprova. Se vedi un addebito, tocca Ripristina.',
+    },
+    pending: {
+      title: 'In attesa di approvazione',
+      message:
+        'PRO si attiva da solo appena lo store conferma il pagamento. Puoi chiudere questa pagina.',
+    },
+    unconfirmed: {
+      title: 'Manca la conferma dello store',
+      message: 'L’acquisto è riuscito. Se PRO non si attiva a breve, tocca Ripristina.',
+    },
+    'nothing-to-restore': {
+      title: 'Niente da ripristinare',
+      message: 'Questo account dello store non ha un abbonamento attivo a Faldone PRO.',
+    },
+    'restore-failed': {
+      title: 'Ripristino non riuscito',
+      message: 'Lo store non ha risposto. Controlla la connessione e riprova.',
+    },
+  },
+  subscription: {
+    title: 'Abbonamento',
+    free: 'Versione gratuita',
+    upgrade: 'Passa a Faldone PRO',
+    upgradeDescription: 'PEC, calendario, etichette e niente pubblicità',
+    subscribed: 'Hai già PRO',
+    active: 'Attivo',
+    plan: { annual: 'Piano annuale', monthly: 'Piano mensile' },
+    trialUntil: 'Prova gratuita fino al {{date}}',
+    activeUntil: 'Periodo in corso fino al {{date}}',
+    awaitingRenewal: 'In attesa che lo store confermi il rinnovo',
+  },
+};
