@@ -13,7 +13,8 @@ import {
 import { relistInvoice } from '../invoices/store-invoice';
 import { listLedgers } from '../payments/payment.repository';
 import type { ServiceContext } from '../service-context';
-import { ownVatIdSetting } from './own-id.repository';
+import { dismissedVatIdsSetting, ownVatIdSetting } from './own-id.repository';
+import { suggestVatId } from './suggest-vat-id';
 
 async function recomputeDirections(transaction: SqlExecutor, ownVatId: string | null) {
   const invoiceIds = await listInvoiceIdsChangingDirection(transaction, ownVatId);
@@ -43,6 +44,22 @@ export function createOwnIdService({ database }: ServiceContext) {
         const ownVatId = input ? normalizeVatId(input) : null;
         await ownVatIdSetting.write(transaction, ownVatId);
         await recomputeDirections(transaction, ownVatId);
+      }),
+
+    /** Returns the ID that the imported invoices point to, while the user has set none. */
+    async getSuggestion() {
+      if (await ownVatIdSetting.read(database)) return null;
+      const suggestion = await suggestVatId(database);
+      const dismissedVatIds = await dismissedVatIdsSetting.read(database);
+      return (
+        suggestion && { ...suggestion, isDismissed: dismissedVatIds.includes(suggestion.vatId) }
+      );
+    },
+
+    dismissSuggestion: (vatId: string) =>
+      database.runTransaction(async (transaction) => {
+        const dismissedVatIds = await dismissedVatIdsSetting.read(transaction);
+        await dismissedVatIdsSetting.write(transaction, [...dismissedVatIds, vatId]);
       }),
   };
 }
