@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
 import type { Formatters } from '@/lib/format';
-import type { DeletionCounts } from '@/services/documents/document.repository';
+import type { DeletionCounts } from '@/services/documents/deletion.repository';
 
 import { useFormatters } from './useFormatters';
 import { useSaveMutation } from './useSaveMutation';

@@ -14,12 +14,34 @@ export function listIdsWithDependents(executor: SqlExecutor, documentIds: readon
   );
 }
 
-export async function countListedDocuments(executor: SqlExecutor, documentIds: readonly number[]) {
-  const row = await executor.getFirst<{ documentCount: number }>(
-    `SELECT count(*) AS documentCount FROM documents WHERE id IN ${JSON_LIST} AND is_listed`,
-    [JSON.stringify(documentIds)],
+export interface DeletionCounts {
+  /** Other rows of Documents. */
+  dependentCount: number;
+  copyCount: number;
+  /** Includes the requested ones. */
+  invoiceCount: number;
+  deadlineCount: number;
+}
+
+/** Counts what the user would lose with `deletedIds`, besides the `requestedIds` among them. */
+export async function countDeletedItems(
+  executor: SqlExecutor,
+  deletedIds: readonly number[],
+  requestedIds: readonly number[],
+): Promise<DeletionCounts> {
+  const counts = await executor.getFirst<DeletionCounts>(
+    `WITH deleted AS (
+         SELECT id, format, is_listed, id IN ${JSON_LIST} AS is_requested
+         FROM documents WHERE id IN ${JSON_LIST})
+     SELECT count(*) FILTER (WHERE is_listed AND NOT is_requested) AS dependentCount,
+       count(*) FILTER (WHERE format = 'invoice-copy' AND NOT is_requested) AS copyCount,
+       count(*) FILTER (WHERE format = 'invoice') AS invoiceCount,
+       (SELECT count(*) FROM deadlines WHERE invoice_id IN (SELECT id FROM deleted)) AS deadlineCount
+     FROM deleted`,
+    [JSON.stringify(requestedIds), JSON.stringify(deletedIds)],
   );
-  return row?.documentCount ?? 0;
+  if (!counts) throw new Error('countDeletedItems returned no row');
+  return counts;
 }
 
 /** Returns the envelopes and ZIPs without a row of their own that directly hold any of the documents. */

@@ -23,15 +23,6 @@ const KIND_BY_FORMAT: Record<DocumentFormat, DocumentKind> = {
   file: 'other',
 };
 
-export interface DeletionCounts {
-  /** Other rows of Documents. */
-  dependentCount: number;
-  copyCount: number;
-  /** Includes the requested ones. */
-  invoiceCount: number;
-  deadlineCount: number;
-}
-
 /** Selects a `DocumentSummary` from `documents` followed by `SUMMARY_JOINS`. */
 export const SUMMARY_COLUMNS = `
   documents.id, kind, format, file_name AS fileName, mime_type AS mimeType, title, subtitle,
@@ -186,27 +177,6 @@ export function listVisibleContents(executor: SqlExecutor, containerId: number, 
      ORDER BY format = 'sdi-message', documents.id LIMIT CAST(? AS INTEGER)`,
     [containerId, containerId, limit],
   );
-}
-
-/** Counts what the user would lose with `deletedIds`, besides the `requestedIds` among them. */
-export async function countDeletedItems(
-  executor: SqlExecutor,
-  deletedIds: readonly number[],
-  requestedIds: readonly number[],
-): Promise<DeletionCounts> {
-  const counts = await executor.getFirst<DeletionCounts>(
-    `WITH deleted AS (
-         SELECT id, format, is_listed, id IN ${JSON_LIST} AS is_requested
-         FROM documents WHERE id IN ${JSON_LIST})
-     SELECT count(*) FILTER (WHERE is_listed AND NOT is_requested) AS dependentCount,
-       count(*) FILTER (WHERE format = 'invoice-copy' AND NOT is_requested) AS copyCount,
-       count(*) FILTER (WHERE format = 'invoice') AS invoiceCount,
-       (SELECT count(*) FROM deadlines WHERE invoice_id IN (SELECT id FROM deleted)) AS deadlineCount
-     FROM deleted`,
-    [JSON.stringify(requestedIds), JSON.stringify(deletedIds)],
-  );
-  if (!counts) throw new Error('countDeletedItems returned no row');
-  return counts;
 }
 
 /** Returns every container that holds the document, directly or not, nearest first. */

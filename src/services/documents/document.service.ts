@@ -3,9 +3,8 @@ import { findSdiMessage, listInvoiceIdsOfMessage } from '../sdi/sdi.repository';
 import type { ServiceContext } from '../service-context';
 import { listSignatureLayers } from '../signatures/signature.repository';
 import { deleteWithDependents } from './delete-documents';
-import { listIdsWithDependents } from './deletion.repository';
+import { countDeletedItems, listIdsWithDependents } from './deletion.repository';
 import {
-  countDeletedItems,
   findDocument,
   listContainers,
   listDocuments,
