@@ -1,5 +1,6 @@
 import { useCalendarSync } from '@/hooks/calendar/useCalendarSync';
 import { useReminderSync } from '@/hooks/calendar/useReminderSync';
+import { useImportCompletion } from '@/hooks/import/useImportCompletion';
 import { useIncomingShares } from '@/hooks/import/useIncomingShares';
 import { useMailSyncOnOpen } from '@/hooks/mail/useMailSyncOnOpen';
 import { useEntitlementRefresh } from '@/hooks/pro/useEntitlementRefresh';
@@ -7,6 +8,7 @@ import { useEntitlementRefresh } from '@/hooks/pro/useEntitlementRefresh';
 /** The work that runs while the archive is open and the disclaimer is accepted. */
 export function ArchiveEffects() {
   useEntitlementRefresh();
+  useImportCompletion();
   useIncomingShares();
   useReminderSync();
   useCalendarSync();

@@ -80,6 +80,10 @@ export function applyImportEvent(file: FileProgress, event: ImportEvent): FilePr
   }
 }
 
+export function listResults(files: readonly FileProgress[]): ImportResult[] {
+  return files.flatMap(({ result }) => result ?? []);
+}
+
 export interface ImportSummary {
   counts: ImportCounts;
   /** The files that were read, whatever their outcome. */

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { summarizeImport } from '@/store/import-progress';
+import { listResults, summarizeImport } from '@/store/import-progress';
 import { isImportActive, useImportStore } from '@/store/import.store';
 
 import { listImportedInvoiceIds } from './import-destination';
@@ -31,7 +31,7 @@ export function useImportList() {
       [files, filter, expandedKeys],
     ),
     invoiceIds: useMemo(
-      () => (isActive ? [] : listImportedInvoiceIds(files.flatMap(({ result }) => result ?? []))),
+      () => (isActive ? [] : listImportedInvoiceIds(listResults(files))),
       [files, isActive],
     ),
   };

@@ -14,7 +14,7 @@ export const importText = {
   chooseFiles: 'Choose files',
   importMore: 'Import more',
   details: 'Details',
-  notNow: 'Not now',
+  finishedTitle: 'Your import has finished',
   idle: {
     title: 'Choose what to import',
     message: 'XML and P7M invoices, emails, ZIP archives and PDFs. Everything stays on this phone.',

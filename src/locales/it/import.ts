@@ -16,7 +16,7 @@ export const importText: typeof english = {
   chooseFiles: 'Scegli i file',
   importMore: 'Importa altri',
   details: 'Dettagli',
-  notNow: 'Non ora',
+  finishedTitle: 'Importazione terminata',
   idle: {
     title: 'Scegli cosa importare',
     message: 'Fatture XML e P7M, email, archivi ZIP e PDF. Tutto resta su questo telefono.',
