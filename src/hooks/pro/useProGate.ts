@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useServices } from '../useServices';
 
-type ProDestination = NonNullable<NonNullable<RootStackParamList['Paywall']>['destination']>;
+export type ProDestination = NonNullable<NonNullable<RootStackParamList['Paywall']>['destination']>;
 
 /** Needs no navigation context, so it also works inside a Sheet. */
 export function useIsPro(): boolean {

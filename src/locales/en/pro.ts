@@ -18,9 +18,8 @@ export const proText = {
     monthly: 'Free for 30 days, then {{price}} a month.',
   },
   offer: { annual: '{{price}} a year.', monthly: '{{price}} a month.' },
-  documentsStay: 'Your documents stay yours if you cancel.',
   renewalTerms:
-    'The subscription is charged to your store account and renews automatically, unless you cancel it in the store’s settings at least 24 hours before the trial or the period ends.',
+    'Your store account is charged and the plan renews automatically, unless you cancel in the store at least 24 hours before. Your documents stay yours if you cancel.',
   termsLink: 'Terms of use',
   privacyLink: 'Privacy policy',
   buy: 'Buy · {{price}}',

@@ -20,9 +20,8 @@ export const proText: typeof english = {
     monthly: 'Gratis per 30 giorni, poi {{price}} al mese.',
   },
   offer: { annual: '{{price}} all’anno.', monthly: '{{price}} al mese.' },
-  documentsStay: 'Se disdici, i documenti restano tuoi.',
   renewalTerms:
-    'L’abbonamento viene addebitato sul tuo account dello store e si rinnova automaticamente, salvo disdetta dalle impostazioni dello store almeno 24 ore prima della fine della prova o del periodo.',
+    'Addebito sul tuo account dello store e rinnovo automatico, salvo disdetta nello store almeno 24 ore prima. Se disdici, i documenti restano tuoi.',
   termsLink: 'Termini d’uso',
   privacyLink: 'Informativa privacy',
   buy: 'Acquista · {{price}}',
