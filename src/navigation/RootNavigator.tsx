@@ -11,6 +11,7 @@ import { AccountantExportScreen } from '@/screens/exports/AccountantExportScreen
 import { ImportScreen } from '@/screens/import/ImportScreen';
 import { InvoiceComparisonScreen } from '@/screens/invoice/InvoiceComparisonScreen';
 import { InvoiceDetailScreen } from '@/screens/invoice/InvoiceDetailScreen';
+import { InvoiceLinesScreen } from '@/screens/invoice/InvoiceLinesScreen';
 import { LegalNotesScreen } from '@/screens/legal/LegalNotesScreen';
 import { LicensesScreen } from '@/screens/legal/LicensesScreen';
 import { PrivacyScreen } from '@/screens/legal/PrivacyScreen';
@@ -50,6 +51,7 @@ export function RootNavigator({ stage }: { stage: AppStage }) {
           <Stack.Screen name="DocumentResults" component={DocumentResultsScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+          <Stack.Screen name="InvoiceLines" component={InvoiceLinesScreen} />
           <Stack.Screen name="InvoiceComparison" component={InvoiceComparisonScreen} />
           <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
           <Stack.Screen name="SignatureReport" component={SignatureReportScreen} />

@@ -23,6 +23,7 @@ export type RootStackParamList = {
   };
   Import: undefined;
   InvoiceDetail: { documentId: number };
+  InvoiceLines: { documentId: number; number: string; currency: string };
   InvoiceComparison: { copyId: number };
   DocumentDetail: { documentId: number };
   SignatureReport: { documentId: number };

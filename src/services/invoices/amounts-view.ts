@@ -46,6 +46,14 @@ export function buildAdjustmentRow(
   };
 }
 
+/** Returns the summary's row when it is a single plain rate, which the totals then state in full. */
+export function findOnlyOrdinaryVatRow({ vatSummary }: InvoiceContent) {
+  const [row] = vatSummary;
+  const isOrdinary =
+    row && !row.vatNature && !row.legalReference && (row.chargeability ?? 'I') === 'I';
+  return vatSummary.length === 1 && isOrdinary ? row : undefined;
+}
+
 export function buildVatSummary({ vatSummary }: InvoiceContent, context: ViewContext) {
   const { t, formatters, currency } = context;
   return vatSummary.map((row) => ({
@@ -91,12 +99,14 @@ export function buildTotals(content: InvoiceContent, context: ViewContext): Amou
   const withholdingRows = content.withholdings.map((withholding) =>
     buildContributionRow(withholding, 'withholdingType', context),
   );
+  const vatRow = buildRow('vat', amounts.vatCents);
+  const onlyVatRow = findOnlyOrdinaryVatRow(content);
   const isWithholdingAStep = amounts.payableSteps.some(({ type }) => type === 'withholding');
 
   const totalRows = [
     ...content.pensionFunds.map((fund) => buildContributionRow(fund, 'pensionFund', context)),
     buildRow('taxable', amounts.taxableCents),
-    buildRow('vat', amounts.vatCents),
+    { ...vatRow, label: (onlyVatRow && describeVat(onlyVatRow, context)) ?? vatRow.label },
     ...(stampDuty ? [buildRow('stampDuty', stampDuty.amountCents)] : []),
     ...content.adjustments.map((adjustment) => buildAdjustmentRow(adjustment, context)),
     ...(roundingCents ? [buildRow('rounding', roundingCents)] : []),

@@ -28,6 +28,8 @@ async function swapSources(transaction: SqlExecutor, invoiceId: number, copyId: 
   return { invoiceFileName: copy.fileName };
 }
 
+export type InvoiceVersions = NonNullable<Awaited<ReturnType<InvoiceCopyService['getVersions']>>>;
+
 export type InvoiceCopyService = ReturnType<typeof createInvoiceCopyService>;
 
 /** Lets the user choose between an invoice and a conflicting copy. Both files are always kept. */
@@ -40,6 +42,8 @@ export function createInvoiceCopyService(context: ServiceContext) {
     const { bodyIndex } = await requireInvoice(database, copy.invoiceId);
     return {
       copy,
+      currentDocument: await requireDocument(database, copy.invoiceId),
+      copyDocument: await requireDocument(database, copyId),
       currentBody: await readStoredBody(context, copy.invoiceId, bodyIndex),
       copyBody: await readStoredBody(context, copyId, copy.bodyIndex),
     };

@@ -19,6 +19,7 @@ import {
   type LineRange,
 } from './invoice.repository';
 import type { InvoiceContent, InvoiceDetail, InvoiceWarning } from './invoice.types';
+import { listLinkedInvoices } from './linked-invoice.repository';
 import { readStoredXml } from './read-stored-body';
 
 export type InvoiceService = ReturnType<typeof createInvoiceService>;
@@ -28,11 +29,12 @@ export function createInvoiceService(context: ServiceContext) {
 
   /** Computed on each read, so that the order of imports and deletions does not matter. */
   async function listIbanWarnings(document: StoredDocument, { payments, amounts }: InvoiceContent) {
-    const invalidIbans = findInvalidIbans(payments);
-    if (document.direction !== 'received' || amounts.balance !== 'debit') return invalidIbans;
-    const earlierIbans = await listEarlierIbans(database, document.id);
+    const isToPay = document.direction === 'received' && amounts.balance === 'debit';
+    const earlierIbans = isToPay ? await listEarlierIbans(database, document.id) : [];
     const confirmedIbans = await listConfirmedIbans(database, document.id);
-    return [...invalidIbans, ...findChangedIbans(payments, earlierIbans, confirmedIbans)];
+    return [...findInvalidIbans(payments), ...findChangedIbans(payments, earlierIbans)].filter(
+      ({ iban }) => !confirmedIbans.includes(iban),
+    );
   }
 
   return {
@@ -67,13 +69,15 @@ export function createInvoiceService(context: ServiceContext) {
     listLines: (invoiceId: number, range?: LineRange) =>
       listInvoiceLines(database, invoiceId, range),
 
+    listLinkedInvoices: (invoiceId: number) => listLinkedInvoices(database, invoiceId),
+
     async readAttachment(invoiceId: number, attachmentIndex: number) {
       const { bodyIndex } = await requireInvoice(database, invoiceId);
       const xml = await readStoredXml(context, invoiceId);
       return readEmbeddedAttachment(xml, bodyIndex, attachmentIndex);
     },
 
-    /** Stops the `iban-changed` warning for this IBAN on every invoice of the same supplier. */
+    /** Stops the warnings about this IBAN on every invoice of the same supplier. */
     confirmIban: (invoiceId: number, iban: string) =>
       insertConfirmedIban(database, invoiceId, iban),
   };

@@ -29,11 +29,10 @@ export function findInvalidIbans(payments: readonly PaymentTerm[]): IbanWarning[
 export function findChangedIbans(
   payments: readonly PaymentTerm[],
   earlierIbans: readonly IbanUsage[],
-  confirmedIbans: readonly string[],
 ): IbanWarning[] {
   const [previous] = earlierIbans;
   if (!previous) return [];
-  const knownIbans = new Set([...earlierIbans.map(({ iban }) => iban), ...confirmedIbans]);
+  const knownIbans = new Set(earlierIbans.map(({ iban }) => iban));
   const transfers = payments.filter(({ method }) => getPaymentHandling(method) === 'transfer');
   return listIbans(transfers)
     .filter((iban) => !knownIbans.has(iban))

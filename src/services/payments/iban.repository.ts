@@ -18,7 +18,7 @@ export function listEarlierIbans(executor: SqlExecutor, invoiceId: number) {
        AND coalesce(earlier.supplier_tax_code = invoice.supplier_tax_code, 1)
      JOIN instalments ON invoice_id = earlier.document_id
      WHERE invoice.document_id = ? AND payee_iban IS NOT NULL
-     GROUP BY payee_iban ORDER BY lastUsedOn DESC`,
+     GROUP BY payee_iban ORDER BY lastUsedOn DESC, invoiceCount DESC, payee_iban`,
     [invoiceId],
   );
 }

@@ -44,7 +44,8 @@ export function getPaymentStatus(ledger: PaymentLedger): PaymentStatus | null {
   if (ledger.balance === 'self-invoice') return null;
   if (ledger.paidCents >= Math.abs(ledger.payableCents)) return 'paid';
   if (ledger.paidCents === 0) return 'unpaid';
-  return ledger.paidCents >= Math.abs(ledger.totalCents) ? 'paid' : 'partial';
+  const isTotalReached = ledger.totalCents !== 0 && ledger.paidCents >= Math.abs(ledger.totalCents);
+  return isTotalReached ? 'paid' : 'partial';
 }
 
 /** Negative for an open credit. */
@@ -53,9 +54,9 @@ export function getOpenCents(ledger: PaymentLedger): number {
   return ledger.payableCents - Math.sign(ledger.payableCents) * ledger.paidCents;
 }
 
+/** An instalment of zero or less asks for nothing, so it is always paid and never overdue. */
 export function isInstalmentPaid(ledger: PaymentLedger, instalment: Instalment): boolean {
-  if (getPaymentStatus(ledger) === 'paid') return true;
-  return instalment.amountCents > 0 && instalment.paidCents >= instalment.amountCents;
+  return getPaymentStatus(ledger) === 'paid' || instalment.paidCents >= instalment.amountCents;
 }
 
 /** Earliest first; instalments without a date come last. */
@@ -113,10 +114,13 @@ export function withInstalmentPaid<Ledger extends PaymentLedger>(
   instalmentIndex: number,
   isPaid: boolean,
 ) {
-  const instalments = ledger.instalments.map((instalment) =>
-    instalment.index === instalmentIndex
-      ? { ...instalment, paidCents: isPaid ? Math.max(0, instalment.amountCents) : 0 }
-      : instalment,
+  const target = ledger.instalments.find(({ index }) => index === instalmentIndex);
+  if (!target || target.amountCents <= 0) return ledger;
+  const instalments = ledger.instalments.map((item) =>
+    item === target ? { ...item, paidCents: isPaid ? item.amountCents : 0 } : item,
   );
-  return { ...ledger, instalments, paidCents: sumCents(instalments.map((item) => item.paidCents)) };
+  const paidCents = sumCents(instalments.map((item) => item.paidCents));
+  const changed = { ...ledger, instalments, paidCents };
+  // When the other instalments alone reach the total, only reopening all of them reopens this one.
+  return !isPaid && getPaymentStatus(changed) === 'paid' ? withPaidAmount(ledger, 0) : changed;
 }

@@ -1,6 +1,6 @@
 import type { ServiceContext } from '../service-context';
 import { withInstalmentPaid, withPaidAmount, withPaymentStatus } from './payment-rules';
-import { changeLedgers } from './payment.repository';
+import { changeLedgers, saveLedgers } from './payment.repository';
 import type { InvoiceLedger } from './payment.types';
 
 export type PaymentService = ReturnType<typeof createPaymentService>;
@@ -26,5 +26,9 @@ export function createPaymentService({ database }: ServiceContext) {
 
     setInstalmentPaid: (invoiceId: number, instalmentIndex: number, isPaid: boolean) =>
       commitChange([invoiceId], (ledger) => withInstalmentPaid(ledger, instalmentIndex, isPaid)),
+
+    /** Undoes a change by writing `ledger` as it was read before. */
+    restoreLedger: (ledger: InvoiceLedger) =>
+      database.runTransaction((transaction) => saveLedgers(transaction, [ledger])),
   };
 }
