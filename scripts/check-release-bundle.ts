@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { TrustedList } from '@/parsers/trusted-list/trusted-list.types';
+
 import { REPOSITORY_ROOT, runChecks, runTool, type Checks } from './checks/run-checks';
+import { TRUSTED_LIST_PATH } from './trusted-list/assert-trusted-list.cjs';
 
 interface PackageLock {
   packages: Record<string, { dev?: boolean; devDependencies?: Record<string, string> }>;
@@ -30,9 +33,8 @@ function listDevPackageDirectories(): Set<string> {
   ]);
 }
 
-/** Returns paths relative to the repository. */
-function listBundledSources(outputDirectory: string, platform: string): string[] {
-  const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
+/** Returns paths relative to the repository. JSON modules have no source map. */
+function listBundledSources(bundleDirectory: string): string[] {
   return readdirSync(bundleDirectory)
     .filter((name) => name.endsWith('.map'))
     .flatMap((name) => (readJson(bundleDirectory, name) as { sources: string[] }).sources)
@@ -40,20 +42,27 @@ function listBundledSources(outputDirectory: string, platform: string): string[]
 }
 
 function createBundleChecks(outputDirectory: string, platform: string): Checks {
-  const sources = listBundledSources(outputDirectory, platform);
+  const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
+  const sources = listBundledSources(bundleDirectory);
 
   return {
-    [`${platform}: the bundle holds the release entry, store billing and the trusted list`]() {
+    [`${platform}: the bundle holds the release entry and store billing`]() {
       const expectedSources = [
         'index.ts',
         'src/App.tsx',
         'src/platform/phone/billing/store-billing.ts',
-        'generated/trusted-list.json',
       ];
       assert.deepEqual(
         expectedSources.filter((source) => !sources.includes(source)),
         [],
       );
+    },
+    [`${platform}: the bundle holds the trusted list`]() {
+      const { nextUpdateAt } = readJson(TRUSTED_LIST_PATH) as TrustedList;
+      const hasList = readdirSync(bundleDirectory)
+        .filter((name) => name.endsWith('.hbc'))
+        .some((name) => readFileSync(path.join(bundleDirectory, name)).includes(nextUpdateAt));
+      assert.ok(hasList, `The bytecode lacks the list's nextUpdateAt ${nextUpdateAt}`);
     },
     [`${platform}: nothing comes from dev/, test/, scripts/ or a test file`]() {
       assert.deepEqual(
