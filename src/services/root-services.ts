@@ -1,6 +1,7 @@
 import type { Platform } from '@/platform/platform';
 
 import { createArchiveService } from './archive/archive.service';
+import { createAppLockService } from './lock/app-lock.service';
 import { createPreferenceService } from './preferences/preference.service';
 
 /** The services that exist before an archive is open. */
@@ -9,7 +10,8 @@ export type RootServices = ReturnType<typeof createRootServices>;
 function createRootServices(platform: Platform) {
   const preferenceService = createPreferenceService(platform);
   const archiveService = createArchiveService(platform, preferenceService);
-  return { platform, preferenceService, archiveService };
+  const appLockService = createAppLockService(platform, preferenceService);
+  return { platform, preferenceService, appLockService, archiveService };
 }
 
 const rootServicesByPlatform = new WeakMap<Platform, RootServices>();

@@ -7,9 +7,10 @@ export const legalText = {
   shortDisclaimer:
     'Faldone gives no tax, accounting or legal advice and does not replace a compliant digital preservation service.',
   title: 'Legal notes',
-  version: 'Version {{version}}',
-  acceptedOn: 'Accepted on {{date}} · text version {{version}}',
-  notAccepted: 'Text version {{version}}',
+  appVersion: 'App version',
+  accepted: 'Accepted',
+  notAccepted: 'Not yet',
+  textVersion: 'Text version',
   scope: {
     title: 'What the app shows',
     invoices: {

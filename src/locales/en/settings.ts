@@ -27,6 +27,7 @@ export const settingsText = {
       question: 'Are you {{name}}?',
       message:
         '{{vatId}} recurs in your invoices. If it is yours, Faldone can tell the ones you issued from the ones you received.',
+      use: 'Use',
       accept: 'Yes, that’s me',
       decline: 'Not me',
     },

@@ -8,9 +8,10 @@ export const legalText: typeof english = {
   shortDisclaimer:
     'Faldone non offre consulenza fiscale, contabile o legale e non sostituisce un servizio di conservazione digitale a norma.',
   title: 'Note legali',
-  version: 'Versione {{version}}',
-  acceptedOn: 'Accettazione: {{date}} · versione {{version}} del testo',
-  notAccepted: 'Versione {{version}} del testo',
+  appVersion: 'Versione dell’app',
+  accepted: 'Accettazione',
+  notAccepted: 'Non ancora',
+  textVersion: 'Versione',
   scope: {
     title: 'Cosa mostra l’app',
     invoices: {

@@ -29,6 +29,7 @@ export const settingsText: typeof english = {
       question: 'Sei {{name}}?',
       message:
         '{{vatId}} ricorre nelle tue fatture. Se è la tua partita IVA, Faldone può distinguere quelle emesse da quelle ricevute.',
+      use: 'Usa',
       accept: 'Sì, sono io',
       decline: 'Non sono io',
     },
