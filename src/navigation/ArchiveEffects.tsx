@@ -1,5 +1,6 @@
 import { useCalendarSync } from '@/hooks/calendar/useCalendarSync';
 import { useReminderSync } from '@/hooks/calendar/useReminderSync';
+import { useExportCleanup } from '@/hooks/exports/useExportCleanup';
 import { useImportCompletion } from '@/hooks/import/useImportCompletion';
 import { useIncomingShares } from '@/hooks/import/useIncomingShares';
 import { useMailSyncOnOpen } from '@/hooks/mail/useMailSyncOnOpen';
@@ -13,5 +14,6 @@ export function ArchiveEffects() {
   useReminderSync();
   useCalendarSync();
   useMailSyncOnOpen();
+  useExportCleanup();
   return null;
 }
