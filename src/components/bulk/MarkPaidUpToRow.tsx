@@ -11,7 +11,7 @@ import { ListRow } from '../ui/ListRow';
 import { MarkPaidUpToSheet } from './MarkPaidUpToSheet';
 
 /** Fewer invoices are quick to mark one at a time. */
-const MIN_OVERDUE_COUNT = 5;
+export const MIN_OVERDUE_COUNT = 5;
 
 /** Renders nothing unless many of the imported documents are past due. */
 export function MarkPaidUpToRow({ documentIds }: { documentIds: readonly number[] }) {

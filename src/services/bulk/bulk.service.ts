@@ -2,6 +2,7 @@ import { splitIntoChunks } from '@/lib/arrays';
 import type { IsoDate } from '@/lib/dates';
 import { createTimeSlicer } from '@/lib/scheduling';
 
+import type { DocumentService } from '../documents/document.service';
 import { getPaymentStatus, withPaymentStatus } from '../payments/payment-rules';
 import { listLedgers, saveLedgers } from '../payments/payment.repository';
 import type { InvoiceLedger } from '../payments/payment.types';
@@ -21,8 +22,9 @@ export type BulkService = ReturnType<typeof createBulkService>;
 
 export function createBulkService({
   database,
+  documentService,
   entitlementService,
-}: ServiceContext & { entitlementService: EntitlementService }) {
+}: ServiceContext & { documentService: DocumentService; entitlementService: EntitlementService }) {
   /** One transaction for all chunks. Returns the changed ledgers as they were, by invoice id. */
   function commitChange(
     documentIds: readonly number[],
@@ -90,6 +92,11 @@ export function createBulkService({
     ) {
       const dueIds = await listIdsDueBy(database, documentIds, date);
       return commitUndoableChange(dueIds, (ledger) => withPaidUpTo(ledger, date), onProgress);
+    },
+
+    async deleteDocuments(documentIds: readonly number[]): Promise<void> {
+      await entitlementService.requirePro();
+      await documentService.deleteDocuments(documentIds);
     },
 
     countOverdue: async (documentIds: readonly number[], today: IsoDate) =>
