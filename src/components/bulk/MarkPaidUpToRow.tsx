@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProGate } from '@/hooks/pro/useProGate';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
@@ -16,6 +17,7 @@ export const MIN_OVERDUE_COUNT = 5;
 /** Renders nothing unless many of the imported documents are past due. */
 export function MarkPaidUpToRow({ documentIds }: { documentIds: readonly number[] }) {
   const { t } = useTranslation();
+  const { formatInteger } = useFormatters();
   const { bulkService } = useServices();
   const { isPro, withPro } = useProGate();
   const today = useToday();
@@ -33,7 +35,10 @@ export function MarkPaidUpToRow({ documentIds }: { documentIds: readonly number[
         <ListRow
           icon="checkmark-done-outline"
           title={t('bulk.paidUpTo.title')}
-          subtitle={t('bulk.paidUpTo.overdueCount', { count: overdueCount })}
+          subtitle={t('bulk.paidUpTo.overdueCount', {
+            count: overdueCount,
+            formattedCount: formatInteger(overdueCount),
+          })}
           isProLocked={!isPro}
           hasChevron={isPro}
           onPress={() => withPro(() => setIsSheetOpen(true))}

@@ -21,7 +21,7 @@ interface MarkPaidUpToSheetProps {
 
 export function MarkPaidUpToSheet({ documentIds, isOpen, onClose }: MarkPaidUpToSheetProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatInteger } = useFormatters();
   const { bulkService } = useServices();
   const yesterday = addCalendarDays(useToday(), -1);
   const [date, setDate] = useState(yesterday);
@@ -35,8 +35,12 @@ export function MarkPaidUpToSheet({ documentIds, isOpen, onClose }: MarkPaidUpTo
   const markPaid = () =>
     runChange({
       apply: (onProgress) => bulkService.markPaidUpTo(documentIds, date, onProgress),
-      describeResult: (count) => t('bulk.paidUpTo.result', { count, date: formatDate(date) }),
+      describeResult: (counts) => t('bulk.paidUpTo.result', { ...counts, date: formatDate(date) }),
     });
+
+  const submitLabel = dueCount
+    ? t('bulk.paidUpTo.submit', { count: dueCount, formattedCount: formatInteger(dueCount) })
+    : t('bulk.mark.paid');
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('bulk.paidUpTo.title')}>
@@ -49,7 +53,7 @@ export function MarkPaidUpToSheet({ documentIds, isOpen, onClose }: MarkPaidUpTo
       />
       {isPending && <ProgressBar progress={progress} accessibilityLabel={t('bulk.saving')} />}
       <Button
-        label={dueCount ? t('bulk.paidUpTo.submit', { count: dueCount }) : t('bulk.mark.paid')}
+        label={submitLabel}
         isDisabled={dueCount === 0}
         isLoading={isPending}
         onPress={markPaid}

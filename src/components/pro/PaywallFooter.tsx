@@ -6,6 +6,7 @@ import type { PurchaseNotice, usePaywall } from '@/hooks/pro/usePaywall';
 import { Banner } from '../ui/Banner';
 import { BottomActionBar } from '../ui/BottomActionBar';
 import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
 import type { StatusTone } from '../ui/tones';
 
 const NOTICE_TONES: Record<PurchaseNotice, StatusTone> = {
@@ -21,16 +22,15 @@ interface PaywallFooterProps {
   onClose: () => void;
 }
 
-/** The notice sits beside the button, where it is visible at any scroll position. */
+/** The notice and the price sit beside the button, where they are visible at any scroll position. */
 export function PaywallFooter({ paywall, onClose }: PaywallFooterProps) {
   const { t } = useTranslation();
   const { notice, productsState, selectedProduct: product } = paywall;
+  const isAwaitingStore = notice === 'pending' || notice === 'unconfirmed';
 
   function getButtonProps() {
     if (paywall.isSubscribed) return { label: t('common.done'), onPress: paywall.leavePaywall };
-    if (notice === 'pending' || notice === 'unconfirmed') {
-      return { label: t('common.done'), onPress: onClose };
-    }
+    if (isAwaitingStore) return { label: t('common.done'), onPress: onClose };
     if (!product) {
       const isLoading = productsState.status === 'loading';
       const label = t(isLoading ? 'common.loading' : 'common.tryAgain');
@@ -56,6 +56,11 @@ export function PaywallFooter({ paywall, onClose }: PaywallFooterProps) {
             message={t(`pro.notices.${notice}.message`)}
           />
         </View>
+      )}
+      {product?.hasTrial && !paywall.isSubscribed && !isAwaitingStore && (
+        <Text variant="captionStrong" className="text-center">
+          {t(`pro.trialOffer.${product.planId}`, { price: product.displayPrice })}
+        </Text>
       )}
       <Button {...getButtonProps()} />
     </BottomActionBar>

@@ -17,7 +17,7 @@ interface PlanListProps {
   onSelect: (planId: PlanId) => void;
 }
 
-/** The plans and the terms of the selected one, or why the store has not sent them. */
+/** The plans and their renewal terms, or why the store has not sent them. */
 export function PlanList({ state, selectedProduct, onSelect }: PlanListProps) {
   const { t } = useTranslation();
 
@@ -40,8 +40,6 @@ export function PlanList({ state, selectedProduct, onSelect }: PlanListProps) {
     );
   }
 
-  const { planId, hasTrial, displayPrice } = selectedProduct;
-  const offer = t(`pro.${hasTrial ? 'trialOffer' : 'offer'}.${planId}`, { price: displayPrice });
   const products = [...state.products].sort((a, b) => b.priceCents - a.priceCents);
 
   return (
@@ -51,19 +49,14 @@ export function PlanList({ state, selectedProduct, onSelect }: PlanListProps) {
           <PlanOption
             key={product.planId}
             product={product}
-            isSelected={product.planId === planId}
+            isSelected={product.planId === selectedProduct.planId}
             onPress={() => onSelect(product.planId)}
           />
         ))}
       </View>
-      <View className="gap-1 px-2">
-        <Text variant="captionStrong" className="text-center">
-          {offer}
-        </Text>
-        <Text variant="caption" tone="secondary" className="text-center">
-          {t('pro.renewalTerms')}
-        </Text>
-      </View>
+      <Text variant="caption" tone="secondary" className="px-2 text-center">
+        {t('pro.renewalTerms')}
+      </Text>
     </>
   );
 }

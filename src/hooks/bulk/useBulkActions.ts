@@ -1,40 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BulkProgressProps } from '@/components/bulk/BulkProgress';
+import { useToast } from '@/components/ui/useToast';
+import type { ExportOptions } from '@/services/exports/export.types';
 import { clearSelection, useSelectionStore } from '@/store/selection.store';
 
+import { useCancellableExport } from '../exports/useCancellableExport';
 import { useTagChanges } from '../tags/useTagChanges';
 import { useDeleteDocuments } from '../useDeleteDocuments';
+import { useFormatters } from '../useFormatters';
 import { useServices } from '../useServices';
-import { useBulkPdfExport } from './useBulkPdfExport';
 import { useUndoableChange } from './useUndoableChange';
 
 /** The actions on the selected documents. The selection ends when one succeeds. */
 export function useBulkActions() {
   const { t } = useTranslation();
-  const { bulkService } = useServices();
+  const { formatInteger } = useFormatters();
+  const { bulkService, exportService } = useServices();
+  const showToast = useToast();
   const selectedIds = useSelectionStore((state) => state.selectedIds);
   const documentIds = useMemo(() => [...selectedIds], [selectedIds]);
+
   const tagChanges = useTagChanges(documentIds, clearSelection);
   const statusChange = useUndoableChange(clearSelection);
-  const pdfExport = useBulkPdfExport(clearSelection);
-  const deleteDocuments = useDeleteDocuments(clearSelection);
+  const pdfExport = useCancellableExport();
+  const deletion = useMutation({
+    mutationFn: (ids: readonly number[]) => bulkService.deleteDocuments(ids),
+  });
+  const confirmDeletion = useDeleteDocuments(clearSelection, deletion.mutateAsync);
 
-  const statusTask: BulkProgressProps | null = statusChange.isPending
-    ? { label: t('bulk.saving'), progress: statusChange.progress }
-    : null;
+  async function sharePdfs(options: ExportOptions) {
+    const { sharedCount, skippedCount } = await exportService.sharePdfs(documentIds, options);
+    if (options.signal?.aborted) return;
+    if (skippedCount > 0) {
+      const formattedCount = formatInteger(skippedCount);
+      showToast(t('bulk.skipped', { count: skippedCount, formattedCount }));
+    }
+    if (sharedCount > 0) clearSelection();
+  }
+
+  function getRunningTask(): BulkProgressProps | null {
+    if (statusChange.isPending) return { label: t('bulk.saving'), progress: statusChange.progress };
+    if (deletion.isPending) return { label: t('bulk.deleting') };
+    if (pdfExport.progress === null) return null;
+    return {
+      label: t('bulk.exporting'),
+      progress: pdfExport.progress,
+      onStop: pdfExport.cancelExport,
+    };
+  }
 
   return {
     documentIds,
-    task: statusTask ?? pdfExport.task,
+    task: getRunningTask(),
     tagChanges,
     setPaymentStatus: (status: 'paid' | 'unpaid') =>
       statusChange.runChange({
         apply: (onProgress) => bulkService.setPaymentStatus(documentIds, status, onProgress),
-        describeResult: (count) => t(`bulk.marked.${status}`, { count }),
+        describeResult: (counts) => t(`bulk.marked.${status}`, counts),
       }),
-    exportPdfs: () => pdfExport.exportPdfs(documentIds),
-    deleteDocuments: () => deleteDocuments(documentIds),
+    exportPdfs: () => pdfExport.startExport(sharePdfs),
+    deleteDocuments: () => confirmDeletion(documentIds),
   };
 }

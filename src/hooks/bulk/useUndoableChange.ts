@@ -6,16 +6,18 @@ import { useToast } from '@/components/ui/useToast';
 import type { ProgressListener, UndoableChange } from '@/services/bulk/bulk.types';
 import { ProRequiredError } from '@/services/pro/entitlement.service';
 
+import { useFormatters } from '../useFormatters';
 import { useSaveMutation } from '../useSaveMutation';
 
-export interface ChangeRequest {
+interface ChangeRequest {
   apply: (onProgress: ProgressListener) => Promise<UndoableChange>;
-  describeResult: (changedCount: number) => string;
+  describeResult: (counts: { count: number; formattedCount: string }) => string;
 }
 
 /** Runs a change to documents, then reports it in a toast that offers Undo. */
 export function useUndoableChange(onSuccess?: () => void) {
   const { t } = useTranslation();
+  const { formatInteger } = useFormatters();
   const showToast = useToast();
   const [progress, setProgress] = useState(0);
 
@@ -28,11 +30,12 @@ export function useUndoableChange(onSuccess?: () => void) {
     mutationFn: ({ apply }: ChangeRequest) => apply(setProgress),
     onMutate: () => setProgress(0),
     onSuccess(change, { describeResult }) {
-      if (change.changedCount === 0) {
+      const count = change.changedCount;
+      if (count === 0) {
         showToast(t('bulk.nothingChanged'));
       } else {
         const undoAction = { label: t('common.undo'), onPress: () => undoChange(change) };
-        showToast(describeResult(change.changedCount), undoAction);
+        showToast(describeResult({ count, formattedCount: formatInteger(count) }), undoAction);
       }
       onSuccess?.();
     },

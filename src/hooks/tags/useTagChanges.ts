@@ -16,13 +16,13 @@ export function useTagChanges(documentIds: readonly number[], onSuccess?: () => 
     addTag: (name: string) =>
       runChange({
         apply: () => tagService.addTag(documentIds, name),
-        describeResult: (count) => t('tags.added', { name, count }),
+        describeResult: (counts) => t('tags.added', { name, ...counts }),
       }),
 
     removeTag: ({ id, name }: Tag) =>
       runChange({
         apply: () => tagService.removeTag(documentIds, id),
-        describeResult: (count) => t('tags.removed', { name, count }),
+        describeResult: (counts) => t('tags.removed', { name, ...counts }),
       }),
   };
 }

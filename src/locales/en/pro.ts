@@ -17,9 +17,8 @@ export const proText = {
     annual: 'Free for 30 days, then {{price}} a year.',
     monthly: 'Free for 30 days, then {{price}} a month.',
   },
-  offer: { annual: '{{price}} a year.', monthly: '{{price}} a month.' },
   renewalTerms:
-    'Your store account is charged and the plan renews automatically, unless you cancel in the store at least 24 hours before. Your documents stay yours if you cancel.',
+    'Billed to your store account. Renews automatically unless cancelled at least 24 hours before. Your documents stay yours if you cancel.',
   termsLink: 'Terms of use',
   privacyLink: 'Privacy policy',
   buy: 'Buy · {{price}}',

@@ -19,7 +19,6 @@ export const proText: typeof english = {
     annual: 'Gratis per 30 giorni, poi {{price}} all’anno.',
     monthly: 'Gratis per 30 giorni, poi {{price}} al mese.',
   },
-  offer: { annual: '{{price}} all’anno.', monthly: '{{price}} al mese.' },
   renewalTerms:
     'Addebito sul tuo account dello store e rinnovo automatico, salvo disdetta nello store almeno 24 ore prima. Se disdici, i documenti restano tuoi.',
   termsLink: 'Termini d’uso',
