@@ -34,9 +34,13 @@ function describeDeletion(
   return sentences.filter(Boolean).join(' ');
 }
 
-/** Returns a function that names what goes with the documents, and deletes them if confirmed. */
+/**
+ * Returns a function that names what goes with the documents, and deletes them if confirmed.
+ * `performDeletion` replaces the plain deletion, for the bulk action with its PRO gate.
+ */
 export function useDeleteDocuments(
   onDeleted: () => void,
+  performDeletion?: (documentIds: readonly number[]) => Promise<unknown>,
 ): (documentIds: readonly number[]) => void {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -56,7 +60,7 @@ export function useDeleteDocuments(
     });
     if (!isConfirmed) return;
 
-    await documentService.deleteDocuments(documentIds);
+    await (performDeletion ?? documentService.deleteDocuments)(documentIds);
     showToast(t('documentDetail.deletion.done', { count, total }));
     onDeleted();
   });

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getFormatLabel } from '@/services/documents/format-label';
 import type { DocumentSummary } from '@/services/documents/document.types';
 
 import { FORMAT_ICONS } from './format-icons';
@@ -19,10 +20,8 @@ interface FileRowProps {
 export function FileRow({ document, onPress, isExternal }: FileRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { format, pecType, signatureStatus } = document;
-  const formatLabel = t(
-    pecType ? `documentDetail.pecTypes.${pecType}` : `documentDetail.formats.${format}`,
-  );
+  const { format, signatureStatus } = document;
+  const formatLabel = getFormatLabel(document, t);
   const detail =
     format === 'envelope' && signatureStatus !== 'none'
       ? t(`signature.badge.${signatureStatus}`)

@@ -3,7 +3,7 @@ import type { StatusTone } from '@/components/ui/tones';
 import type { SignerStatus } from '@/parsers/cades/cades.types';
 
 interface SignatureStyle {
-  tone: StatusTone;
+  tone: Exclude<StatusTone, 'info'>;
   /** For a whole signature. Each status has its own shape, so none relies on colour. */
   icon: IconName;
   /** For one check of a signature. */

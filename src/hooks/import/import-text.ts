@@ -27,7 +27,7 @@ export function describeCounts(
     .join(', ');
 }
 
-function describeReason(reason: ImportReason, t: TFunction, formatters: Formatters): string {
+export function describeReason(reason: ImportReason, t: TFunction, formatters: Formatters): string {
   return t(`import.reasons.${reason}`, {
     maxFileSize: formatters.formatFileSize(MAX_FILE_SIZE),
     maxExpandedSize: formatters.formatFileSize(MAX_EXPANDED_SIZE_PER_BATCH),

@@ -111,6 +111,11 @@ export async function findDocument(executor: SqlExecutor, documentId: number) {
   return document ?? null;
 }
 
+export async function isDocumentListed(executor: SqlExecutor, documentId: number) {
+  const sql = 'SELECT 1 FROM documents WHERE id = ? AND is_listed';
+  return (await executor.getFirst(sql, [documentId])) !== null;
+}
+
 /** For a document that a foreign key or the caller guarantees. */
 export async function requireDocument(executor: SqlExecutor, documentId: number) {
   const document = await findDocument(executor, documentId);

@@ -6,6 +6,7 @@ import { deleteWithDependents } from './delete-documents';
 import { countDeletedItems, listIdsWithDependents } from './deletion.repository';
 import {
   findDocument,
+  isDocumentListed,
   listContainers,
   listDocuments,
   listVisibleContents,
@@ -17,6 +18,9 @@ export type DocumentService = ReturnType<typeof createDocumentService>;
 export function createDocumentService({ database, originalService }: ServiceContext) {
   return {
     getDocument: (documentId: number) => findDocument(database, documentId),
+
+    /** Tells whether the document has a row of its own in Documents. */
+    isListed: (documentId: number) => isDocumentListed(database, documentId),
 
     getEmail: (documentId: number) => findEmail(database, documentId),
 

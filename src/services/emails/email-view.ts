@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import type { Formatters } from '@/lib/format';
 import type { EmailMessage } from '@/parsers/email/email.types';
 
+import { getFormatLabel } from '../documents/format-label';
+
 const MAX_RECIPIENT_COUNT = 10;
 
 export interface EmailView {
@@ -39,7 +41,7 @@ export function buildEmailView(
     { label: t('documentDetail.email.date'), value: sentAt ? formatDateTime(sentAt) : '' },
   ];
   return {
-    typeLabel: t(pecType ? `documentDetail.pecTypes.${pecType}` : 'documentDetail.formats.email'),
+    typeLabel: getFormatLabel({ format: 'email', pecType }, t),
     subject: message.subject || t('documentDetail.email.noSubject'),
     headers: headers.filter(({ value }) => value !== ''),
     bodyText: message.bodyText.trim() || t('documentDetail.email.noText'),
