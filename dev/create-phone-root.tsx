@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
 import { subtle } from 'react-native-quick-crypto';
 
+import { defineMailSyncTask } from '@/platform/phone/background-tasks';
 import { createPhonePlatform } from '@/platform/phone/create-phone-platform';
+import { runBackgroundMailSync } from '@/services/mail/background-sync';
 
 import { createFakeAds } from './ads.fake';
 import { createFakeBilling } from './billing.fake';
@@ -16,8 +18,10 @@ import { createFakeMailClient } from './mail.fake';
 export function createPhoneRoot(): ComponentType {
   const ads = createFakeAds();
   const billing = createFakeBilling();
-  const mailClient = createFakeMailClient();
+  const signingSubtle = subtle as unknown as SigningSubtle;
+  const mailClient = createFakeMailClient(signingSubtle);
   const platform = createPhonePlatform({ getTrustedList, AdSlot: ads.AdSlot, billing, mailClient });
+  defineMailSyncTask(() => runBackgroundMailSync(platform));
 
   const session = createDevSession(platform);
   const controls = createCommonControls({
@@ -25,7 +29,7 @@ export function createPhoneRoot(): ComponentType {
     ads,
     billing,
     mailClient,
-    subtle: subtle as unknown as SigningSubtle,
+    subtle: signingSubtle,
   });
   session.startApp();
 

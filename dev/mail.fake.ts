@@ -1,55 +1,65 @@
 import { MAX_FILE_SIZE } from '@/constants/limits';
 import type { Bytes } from '@/lib/bytes';
-import { MailError, type MailClient, type MailLogin } from '@/platform/mail-client';
+import { waitForTimeout } from '@/lib/scheduling';
+import {
+  MAIL_HEADER_SIZE,
+  MailError,
+  type MailClient,
+  type MailLogin,
+} from '@/platform/mail-client';
+import { toAccountValues, type MailAccountValues } from '@/services/mail/mail-account.schema';
 
-/** The only login that the fake accepts, on any host. */
-export const TEST_MAIL_LOGIN = {
+import type { SigningSubtle } from './builders/certificate-signature';
+import { buildSampleMessages } from './samples/build-sample-messages';
+
+/** The fake accepts only this username, password and folder, on any host. */
+export const TEST_MAIL_ACCOUNT: MailAccountValues = {
+  ...toAccountValues(null),
+  label: 'PEC dello studio',
+  host: 'imap.pec.example',
   username: 'studio.ferri@pec.example',
   password: 'faldone-test',
-  folder: 'INBOX',
+  isPec: true,
 };
 
 const SLOW_MESSAGE_DELAY_MS = 1500;
 
-export type MailOutcome =
-  'success' | 'slow' | 'authentication-failed' | 'unreachable' | 'timeout' | 'connection-lost';
+export type MailOutcome = 'success' | 'slow' | 'authentication-failed' | 'unreachable' | 'timeout';
 
 export interface FakeMailClient extends MailClient {
-  /** `connection-lost` drops the connection after one message. */
   setOutcome(outcome: MailOutcome): void;
   /** Replaces the folder, which changes its UIDVALIDITY and numbers the messages from 1. */
   setMessages(messages: readonly Bytes[]): void;
   addMessage(message: Bytes): void;
   getConnectionCount(): number;
-  getDownloadCount(): number;
 }
 
-export function createFakeMailClient(): FakeMailClient {
+/** With `subtle`, which signs them, the folder starts with the sample PEC messages. */
+export function createFakeMailClient(subtle?: SigningSubtle): FakeMailClient {
   let outcome: MailOutcome = 'success';
+  let sampleMessages: Promise<Bytes[]> | null = null;
   let messages: Bytes[] = [];
   let uidValidity = 1;
   let connectionCount = 0;
-  let downloadCount = 0;
 
-  function openFolder({ host, username, password, folder }: MailLogin): Promise<Bytes[]> {
+  async function openFolder({ host, username, password, folder }: MailLogin): Promise<Bytes[]> {
     connectionCount += 1;
     if (outcome === 'unreachable' || outcome === 'timeout') {
-      return Promise.reject(new MailError(outcome, `host ${host} does not respond`));
+      throw new MailError(outcome, `host ${host} does not respond`);
     }
     if (
       outcome === 'authentication-failed' ||
-      username !== TEST_MAIL_LOGIN.username ||
-      password !== TEST_MAIL_LOGIN.password
+      username !== TEST_MAIL_ACCOUNT.username ||
+      password !== TEST_MAIL_ACCOUNT.password
     ) {
-      return Promise.reject(
-        new MailError('authentication-failed', 'LOGIN was refused', 'Authentication failed.'),
-      );
+      throw new MailError('authentication-failed', 'LOGIN was refused', 'Authentication failed.');
     }
-    if (folder !== TEST_MAIL_LOGIN.folder) {
+    if (folder !== TEST_MAIL_ACCOUNT.folder) {
       const serverText = `Mailbox doesn't exist: ${folder}`;
-      return Promise.reject(new MailError('folder-not-found', 'EXAMINE was refused', serverText));
+      throw new MailError('folder-not-found', 'EXAMINE was refused', serverText);
     }
-    return Promise.resolve(messages);
+    sampleMessages ??= subtle ? buildSampleMessages(subtle) : Promise.resolve([]);
+    return [...(await sampleMessages), ...messages];
   }
 
   return {
@@ -63,17 +73,13 @@ export function createFakeMailClient(): FakeMailClient {
       yield { type: 'folder', uidValidity, pendingCount: pendingMessages.length };
 
       for (const [index, bytes] of pendingMessages.entries()) {
-        if (outcome === 'connection-lost' && index > 0) {
-          throw new MailError('connection-lost', `host ${account.host} closed the connection`);
-        }
         if (outcome === 'slow') {
-          await new Promise((resolve) => setTimeout(resolve, SLOW_MESSAGE_DELAY_MS));
+          await waitForTimeout(SLOW_MESSAGE_DELAY_MS);
         }
         const uid = lastUid + index + 1;
         if (bytes.length > MAX_FILE_SIZE) {
-          yield { type: 'oversized', uid };
+          yield { type: 'oversized', uid, bytes: bytes.subarray(0, MAIL_HEADER_SIZE) };
         } else {
-          downloadCount += 1;
           yield { type: 'message', uid, bytes };
         }
       }
@@ -83,6 +89,7 @@ export function createFakeMailClient(): FakeMailClient {
       outcome = nextOutcome;
     },
     setMessages(nextMessages) {
+      sampleMessages = Promise.resolve([]);
       messages = [...nextMessages];
       uidValidity += 1;
     },
@@ -90,6 +97,5 @@ export function createFakeMailClient(): FakeMailClient {
       messages.push(message);
     },
     getConnectionCount: () => connectionCount,
-    getDownloadCount: () => downloadCount,
   };
 }

@@ -1,6 +1,8 @@
 import type { Bytes } from '@/lib/bytes';
 import { CodedError } from '@/lib/errors';
 
+export const MAIL_HEADER_SIZE = 64 * 1024;
+
 export interface MailLogin {
   host: string;
   port: number;
@@ -21,8 +23,8 @@ export type MailEvent =
   /** Always first. When `uidValidity` differs from the cursor's, every message follows. */
   | { type: 'folder'; uidValidity: number; pendingCount: number }
   | { type: 'message'; uid: number; bytes: Bytes }
-  /** A message larger than `MAX_FILE_SIZE`. */
-  | { type: 'oversized'; uid: number };
+  /** A message larger than `MAX_FILE_SIZE`. `bytes` is its beginning, which holds the header. */
+  | { type: 'oversized'; uid: number; bytes: Bytes };
 
 export type MailErrorCode =
   | 'authentication-failed'

@@ -96,12 +96,12 @@ describe('fetchSince', () => {
     expect(listBodyCommands(server.commands)).toHaveLength(1);
   });
 
-  it('reports an oversized message without downloading it', async () => {
+  it('downloads only the header of an oversized message', async () => {
     const oversizedMessage = { uid: 1, bytes: Buffer.alloc(1), reportedSize: MAX_FILE_SIZE + 1 };
     const fixture = await startImapFixture({ messages: [oversizedMessage, ...buildMessages(2)] });
 
     expect(await fetchAll(fixture)).toEqual(['2 pending in 1', '1: oversized', '2: body 2']);
-    expect(listBodyCommands(fixture.server.commands)).toHaveLength(1);
+    expect(listBodyCommands(fixture.server.commands)[0]).toBe('UID FETCH 1 (BODY.PEEK[]<0.65536>)');
   });
 
   it('reports an oversized message whose size the server understates', async () => {

@@ -1,6 +1,6 @@
 import { MAX_FILE_SIZE } from '@/constants/limits';
 
-import { MailError, type MailClient, type MailEvent } from '../mail-client';
+import { MAIL_HEADER_SIZE, MailError, type MailClient, type MailEvent } from '../mail-client';
 import type { ConnectSocket } from '../mail-socket';
 import { openImapSession, type ImapSession } from './imap-session';
 import { encodeFolderName, quoteString } from './imap-syntax';
@@ -36,9 +36,7 @@ export function createImapClient(connectSocket: ConnectSocket): MailClient {
           const batch = uids.slice(start, start + SIZE_BATCH_LENGTH);
           const oversizedUids = await findOversizedUids(session, batch);
           for (const uid of batch) {
-            const event: MailEvent | null = oversizedUids.has(uid)
-              ? { type: 'oversized', uid }
-              : await fetchMessage(session, uid);
+            const event = await fetchMessage(session, uid, oversizedUids.has(uid));
             if (event) yield event;
           }
         }
@@ -82,17 +80,23 @@ async function findOversizedUids(session: ImapSession, sortedUids: readonly numb
 }
 
 /** Resolves null when another client has deleted the message since the search. */
-async function fetchMessage(session: ImapSession, uid: number): Promise<MailEvent | null> {
+async function fetchMessage(
+  session: ImapSession,
+  uid: number,
+  isOversized: boolean,
+): Promise<MailEvent | null> {
   // RFC822.SIZE is an estimate on some servers, so the download itself is bounded too.
-  const items = `(BODY.PEEK[]<0.${MAX_FILE_SIZE + 1}>)`;
+  const items = `(BODY.PEEK[]<0.${isOversized ? MAIL_HEADER_SIZE : MAX_FILE_SIZE + 1}>)`;
   const responses = await session.runCommand('UID FETCH', [String(uid), items]);
   const [bytes] = responses
     .filter((response) => findNumber([response], FETCH_UID) === uid)
     .flatMap(({ literals }) => literals);
   if (!bytes) return null;
-  return bytes.length > MAX_FILE_SIZE
-    ? { type: 'oversized', uid }
-    : { type: 'message', uid, bytes };
+  return {
+    type: isOversized || bytes.length > MAX_FILE_SIZE ? 'oversized' : 'message',
+    uid,
+    bytes,
+  };
 }
 
 function findNumber(responses: readonly ImapResponse[], pattern: RegExp): number | null {

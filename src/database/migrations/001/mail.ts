@@ -25,4 +25,6 @@ CREATE TABLE mail_failures (
   document_id INTEGER REFERENCES documents (id) ON DELETE CASCADE
 ) STRICT;
 CREATE INDEX mail_failures_by_document ON mail_failures (document_id);
+
+CREATE INDEX emails_by_account ON emails (account_id) WHERE account_id IS NOT NULL;
 `;
