@@ -7,7 +7,6 @@ export const settingsText = {
     data: 'Backup and storage',
     about: 'About',
   },
-  tags: 'Tags',
   accountantExport: 'Export for the accountant',
   vatId: {
     title: 'Your VAT ID',

@@ -9,7 +9,6 @@ export const settingsText: typeof english = {
     data: 'Backup e spazio',
     about: 'Informazioni',
   },
-  tags: 'Etichette',
   accountantExport: 'Esporta per il commercialista',
   vatId: {
     title: 'La tua partita IVA',

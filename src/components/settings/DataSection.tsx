@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCache } from '@/hooks/settings/useCache';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatFileSize } = useFormatters();
+  const { byteCount, isClearing, clearCache } = useCache();
+
+  return (
+    <>
+      <SectionHeader title={t('settings.sections.data')} />
+      <ListGroup>
+        <ListRow
+          icon="share-outline"
+          title={t('settings.exportBackup')}
+          hasChevron
+          onPress={() => navigation.navigate('ExportBackup')}
+        />
+        <ListRow
+          icon="download-outline"
+          title={t('settings.importBackup')}
+          hasChevron
+          onPress={() => navigation.navigate('ImportBackup')}
+        />
+        <ListRow
+          icon="hourglass-outline"
+          title={t('settings.cache.title')}
+          subtitle={t('settings.cache.subtitle')}
+          value={byteCount === undefined ? undefined : formatFileSize(byteCount)}
+          isDisabled={isClearing}
+          onPress={clearCache}
+        />
+      </ListGroup>
+    </>
+  );
+}
