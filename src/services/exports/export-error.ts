@@ -1,5 +1,7 @@
 import { CodedError } from '@/lib/errors';
 
+import { ProRequiredError } from '../pro/entitlement.service';
+
 type ExportErrorCode =
   'print-failed' | 'preview-failed' | 'share-failed' | 'write-failed' | 'zip-too-large';
 
@@ -14,7 +16,9 @@ export async function runStep<Result>(code: ExportErrorCode, step: Promise<Resul
   }
 }
 
-/** Every failure outside `runStep` comes from reading the archive. */
+/** Every failure without a code comes from reading the archive. */
 export function getExportErrorCode(error: unknown) {
-  return error instanceof ExportError ? error.code : 'read-failed';
+  return error instanceof ExportError || error instanceof ProRequiredError
+    ? error.code
+    : 'read-failed';
 }

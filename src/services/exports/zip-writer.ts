@@ -3,17 +3,15 @@
 
 import { concatBytes } from '@/lib/bytes';
 import { createTimeSlicer } from '@/lib/scheduling';
+import { updateCrc32 } from '@/parsers/zip/crc32';
+import { CENTRAL_HEADER, COMPRESSION_METHODS, END_RECORD } from '@/parsers/zip/zip-format';
 
-import { updateCrc32 } from './crc32';
 import { ExportError } from './export-error';
 import { createPathAllocator, toSafeFileName } from './file-names';
 
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
-const CENTRAL_HEADER_SIGNATURE = 0x02014b50;
-const END_RECORD_SIGNATURE = 0x06054b50;
 const FORMAT_VERSION = 20;
 const UTF8_NAME_FLAG = 0x0800;
-const STORED_METHOD = 0;
 const DOS_EPOCH_YEAR = 1980;
 
 const MAX_ENTRY_COUNT = 0xfffe;
@@ -21,7 +19,7 @@ const MAX_ENTRY_COUNT = 0xfffe;
 const MAX_ZIP_SIZE = 2 ** 31 - 1;
 const CHUNK_SIZE = 128 * 1024;
 
-export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
+type AppendBytes = (bytes: Uint8Array) => Promise<void>;
 export type ZipWriter = ReturnType<typeof createZipWriter>;
 
 const encodeUint16 = (value: number) => [value & 0xff, (value >>> 8) & 0xff];
@@ -64,7 +62,7 @@ export function createZipWriter(appendBytes: AppendBytes, modifiedAt: Date) {
       await forEachChunk(bytes, (chunk) => (crc = updateCrc32(crc, chunk)));
 
       const sharedFields = [
-        ...[FORMAT_VERSION, UTF8_NAME_FLAG, STORED_METHOD].flatMap(encodeUint16),
+        ...[FORMAT_VERSION, UTF8_NAME_FLAG, COMPRESSION_METHODS.store].flatMap(encodeUint16),
         ...encodeDosDateTime(modifiedAt),
         ...[crc, bytes.length, bytes.length].flatMap(encodeUint32),
         // The lengths of the name and of the extra field.
@@ -72,7 +70,7 @@ export function createZipWriter(appendBytes: AppendBytes, modifiedAt: Date) {
       ];
       const localFields = [...encodeUint32(LOCAL_HEADER_SIGNATURE), ...sharedFields];
       const centralFields = [
-        ...encodeUint32(CENTRAL_HEADER_SIGNATURE),
+        ...encodeUint32(CENTRAL_HEADER.signature),
         ...encodeUint16(FORMAT_VERSION),
         ...sharedFields,
         // The comment length, the disk number, and the internal and external attributes.
@@ -90,7 +88,7 @@ export function createZipWriter(appendBytes: AppendBytes, modifiedAt: Date) {
       const directory = concatBytes(centralHeaders);
       const entryCount = centralHeaders.length;
       const endRecord = [
-        ...encodeUint32(END_RECORD_SIGNATURE),
+        ...encodeUint32(END_RECORD.signature),
         // Two disk numbers, then the entries on this disk and in all.
         ...[0, 0, entryCount, entryCount].flatMap(encodeUint16),
         ...[directory.length, offset].flatMap(encodeUint32),

@@ -84,7 +84,7 @@ function renderPayment({ payment, ibanWarnings }: InvoiceView, { t }: TemplateCo
   );
   // Whoever receives the PDF may be the one who pays.
   const warnings = ibanWarnings.map(({ title, message }) =>
-    renderNotice('warning', title, message),
+    renderNotice('warning', message, title),
   );
   return html`<section class="unbroken">${terms}${warnings}${accounts}</section>`;
 }
@@ -111,7 +111,7 @@ export function buildInvoiceHtml(
   );
   const warnings = view.warnings
     .filter(({ type }) => type !== 'conflicting-copy')
-    .map(({ title, message }) => renderNotice('warning', title, message));
+    .map(({ title, message }) => renderNotice('warning', message, title));
   const references = view.references.map(
     ({ label, value }) => html`<p><span class="secondary">${label}</span> ${value}</p>`,
   );

@@ -70,8 +70,10 @@ export function renderNote(text: string | undefined) {
   return Boolean(text) && html`<p class="note">${text}</p>`;
 }
 
-export function renderNotice(tone: SignerStatus | 'warning', title: string, message: string) {
-  return html`<p class="notice ${tone}"><strong>${title}.</strong> ${message}</p>`;
+export function renderNotice(tone: SignerStatus | 'warning', message: string, title?: string) {
+  return html`<p class="notice ${tone}">
+    ${title && html`<strong>${title}.</strong>`} ${message}
+  </p>`;
 }
 
 export function renderFields(fields: readonly { label: string; value: string }[]) {

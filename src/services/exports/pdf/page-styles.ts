@@ -58,7 +58,7 @@ td { border-bottom: 0.5pt solid ${colors.border}; }
 .panel { padding: 6pt 12pt; border-radius: 8pt; background: ${colors.background}; }
 .panel tr:last-child td { border-bottom: 0; }
 .notice { margin-top: 10pt; padding: 8pt 12pt; border-radius: 8pt; }
-.account { margin-top: 8pt; }
+.account, .compact { margin-top: 8pt; }
 .status { font-weight: 700; white-space: nowrap; }
 .valid { color: ${colors.success}; }
 .invalid { color: ${colors.danger}; }

@@ -71,7 +71,7 @@ export function createPdfRenderer(dependencies: RendererDependencies) {
       const signedFile = await requireDocument(database, document.envelopeId ?? document.id);
       const layers = await documentService.getSignatureLayers(document.id);
       return printHtml(
-        `${context.t('exports.pdf.signatureReport')} ${signedFile.fileName}`,
+        `${context.t('signature.title')} ${signedFile.fileName}`,
         buildSignatureHtml(signedFile, layers, context),
       );
     },

@@ -38,14 +38,14 @@ export function buildSignatureHtml(
   const { t, formatters } = context;
   const view = buildSignatureView(layers, t, formatters);
   const body = html`
-    ${renderNotice(view.status, view.statusLabel, view.summary)}
+    ${renderNotice(view.status, view.summary, view.statusLabel)}
     ${renderSection(t('exports.pdf.checks'), [renderChecks(view.checks)])}
     ${view.signers.map(renderSigner)}
     ${renderSection(t('exports.pdf.fileHash'), [html`<p>${signedFile.fileHash}</p>`])}
   `;
   return renderPage(
     {
-      overline: t('exports.pdf.signatureReport'),
+      overline: t('signature.title'),
       title: signedFile.fileName,
       body,
       note: t('exports.pdf.signatureNote'),
