@@ -8,6 +8,7 @@ export const invoiceText = {
   taxCode: 'Tax code {{value}}',
   taxRegime: 'Tax regime: {{value}}',
   openContact: 'Open contact',
+  pdf: 'PDF',
   notFound: {
     title: 'This invoice is no longer here',
     message: 'It has been deleted from the archive.',

@@ -10,6 +10,7 @@ export const invoiceText: typeof english = {
   taxCode: 'C.F. {{value}}',
   taxRegime: 'Regime fiscale: {{value}}',
   openContact: 'Apri il contatto',
+  pdf: 'PDF',
   notFound: {
     title: 'Questa fattura non c’è più',
     message: 'È stata eliminata dall’archivio.',

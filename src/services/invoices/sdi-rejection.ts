@@ -1,6 +1,7 @@
-import type { SdiMessageType } from '@/parsers/sdi/sdi.types';
+import type { SdiMessage, SdiMessageType } from '@/parsers/sdi/sdi.types';
 
 import type { SdiHistoryEntry } from '../sdi/sdi.repository';
+import { joinTexts } from './view-text';
 
 /** Each means that the SdI accepted a transmission of the invoice. */
 const ACCEPTED_TYPES: readonly SdiMessageType[] = [
@@ -9,8 +10,12 @@ const ACCEPTED_TYPES: readonly SdiMessageType[] = [
   'accepted-by-recipient',
 ];
 
-export const isRejection = ({ type }: SdiHistoryEntry) =>
+export const isRejection = ({ type }: SdiMessage) =>
   type === 'rejected' || type === 'refused-by-recipient';
+
+/** One line for each reason, as the SdI wrote it. */
+export const describeReasons = ({ reasons }: SdiMessage) =>
+  reasons.map(({ code, description }) => joinTexts([code, description])).join('\n');
 
 function isSupersededBy(rejection: SdiHistoryEntry, entry: SdiHistoryEntry): boolean {
   // A recipient's refusal follows the delivery of the same transmission, often on the same day.

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import type { LoadedInvoice } from '@/hooks/invoice/useInvoice';
+import type { InvoiceView } from '@/services/invoices/invoice-view';
+
+import { PaymentSection } from '../payments/PaymentSection';
+import { PaymentStatusSelector } from '../payments/PaymentStatusSelector';
+import { SignatureRow } from '../signature/SignatureRow';
+import { DocumentTags } from '../tags/DocumentTags';
+import { ListGroup } from '../ui/ListGroup';
+import { Text } from '../ui/Text';
+import { InvoiceSummary } from './InvoiceSummary';
+import { InvoiceWarnings } from './InvoiceWarnings';
+import { ItemsSection } from './ItemsSection';
+import { PartyRow } from './PartyRow';
+import { ReferencesSection } from './ReferencesSection';
+import { RelatedFiles } from './RelatedFiles';
+import { Section } from './Section';
+
+interface InvoiceSectionsProps {
+  invoice: LoadedInvoice;
+  view: InvoiceView;
+  /** Absent when the counterparty has no contact. */
+  onOpenContact?: () => void;
+}
+
+export function InvoiceSections({ invoice, view, onOpenContact }: InvoiceSectionsProps) {
+  const { t } = useTranslation();
+  const { id: documentId, direction } = invoice.document;
+  const isIssued = direction === 'issued';
+
+  return (
+    <>
+      <InvoiceSummary invoice={invoice} />
+      <InvoiceWarnings invoice={invoice} warnings={view.warnings} />
+      <PaymentStatusSelector invoice={invoice} />
+      <SignatureRow documentId={documentId} />
+      <ListGroup>
+        <PartyRow party={view.supplier} onOpenContact={isIssued ? undefined : onOpenContact} />
+        <PartyRow party={view.customer} onOpenContact={isIssued ? onOpenContact : undefined} />
+      </ListGroup>
+      <ItemsSection invoice={invoice} view={view} />
+      <PaymentSection invoice={invoice} payment={view.payment} />
+      <Section title={t('invoice.notes')}>
+        {view.notes.length > 0 && (
+          <Text selectable className="p-4">
+            {view.notes.join('\n')}
+          </Text>
+        )}
+      </Section>
+      <ReferencesSection references={view.references} />
+      <RelatedFiles invoice={invoice} view={view} />
+      <DocumentTags documentId={documentId} />
+    </>
+  );
+}
