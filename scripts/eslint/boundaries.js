@@ -25,7 +25,7 @@ const zones = [
   ),
   forbidImports(
     ['components/ui'],
-    ['services', 'store', 'database'],
+    ['services', 'store', 'database', 'navigation'],
     'The UI kit holds no business rules.',
   ),
   forbidImports(VIEW_LAYERS, ['database'], 'Views reach the database through services.'),
@@ -36,11 +36,29 @@ const zones = [
   ),
   {
     target: ['./src/ads', './dev/ads.fake.tsx'],
-    from: ['services', 'hooks', 'store', 'database', 'parsers', 'screens'].map(
-      (name) => `./src/${name}`,
-    ),
+    from: './src',
+    except: ['./ads', './components/ui', './constants', './platform/ads.ts'],
     message: 'Ad code is given a slot id and can reach no document data.',
   },
+  {
+    target: './src/components/ui',
+    from: './src/hooks',
+    except: ['./useFormatters.ts', './useLanguage.ts'],
+    message: 'Ad code imports the UI kit, which must not reach the services through a hook.',
+  },
+  forbidImports(
+    [
+      'screens/invoice',
+      'screens/document-detail',
+      'screens/signature',
+      'screens/contacts/ContactDetailScreen.tsx',
+      'components/invoice',
+      'components/document-detail',
+      'components/signature',
+    ],
+    ['components/ads'],
+    'Ads appear on list screens only.',
+  ),
 ];
 
 const boundaryConfigs = [

@@ -9,6 +9,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SelectRow } from '../ui/SelectRow';
 
+const APPEARANCES = ['light', 'dark'] as const;
 const SORTS = SORT_FIELDS.flatMap((field) => SORT_ORDERS.map((order) => ({ field, order })));
 
 export function PreferencesSection() {
@@ -36,8 +37,7 @@ export function PreferencesSection() {
           title={t('settings.appearance.title')}
           options={[
             { ...systemOption, label: t('settings.appearance.system') },
-            { value: 'light', label: t('settings.appearance.light') },
-            { value: 'dark', label: t('settings.appearance.dark') },
+            ...APPEARANCES.map((value) => ({ value, label: t(`settings.appearance.${value}`) })),
           ]}
           value={appearance}
           onChange={(value) => updatePreferences({ appearance: value })}
