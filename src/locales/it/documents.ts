@@ -1,6 +1,6 @@
-import type { documentsText as englishText } from '../en/documents';
+import type { documentsText as english } from '../en/documents';
 
-export const documentsText: typeof englishText = {
+export const documentsText: typeof english = {
   overline: 'Salvati su questo telefono',
   empty: {
     title: 'Ancora nessun documento',
@@ -14,8 +14,11 @@ export const documentsText: typeof englishText = {
     dueSoon: '7 giorni',
     toCollect: 'Da incassare',
     dueSoonTitle: 'In scadenza entro 7 giorni',
-    openOverview: 'Apre la panoramica',
-    otherCurrencies: 'e {{amounts}}',
+    overview: 'Panoramica',
+    otherCurrency: 'e {{amount}}',
+    received: 'Fatture ricevute',
+    issued: 'Fatture emesse',
+    loadFailed: 'Non è stato possibile caricare gli importi da saldare.',
   },
   row: {
     due: 'scad. {{date}}',
@@ -39,11 +42,16 @@ export const documentsText: typeof englishText = {
     none: 'Senza firma',
   },
   sections: { noDueDate: 'Senza scadenza', noTotal: 'Senza importo' },
-  search: { label: 'Cerca nei documenti', placeholder: 'Nome, P. IVA o testo' },
+  search: {
+    label: 'Cerca nei documenti',
+    placeholder: 'Nome, P. IVA o testo',
+    hint: 'Cerca per nome, partita IVA, numero, importo, IBAN o qualsiasi parola di una fattura o di un’email.',
+  },
   results: {
     count_one: '{{formattedCount}} risultato',
     count_other: '{{formattedCount}} risultati',
-    open: '{{amount}} da saldare',
+    open: '{{open}} da saldare su {{total}}',
+    showAll: 'Mostra tutti i documenti',
     noMatchTitle: 'Nessun risultato',
     noMatchText:
       'Nessun documento contiene «{{text}}». Controlla il testo o prova con meno parole.',
@@ -55,6 +63,9 @@ export const documentsText: typeof englishText = {
   },
   sort: {
     title: 'Ordina',
+    order: 'Ordine',
+    setDefault: 'Usa sempre',
+    defaultSaved: 'I documenti si apriranno in questo ordine',
     fields: { date: 'Data', total: 'Totale', counterparty: 'Controparte', dueDate: 'Scadenza' },
     orders: {
       date: { descending: 'Dal più recente', ascending: 'Dal meno recente' },
@@ -74,7 +85,16 @@ export const documentsText: typeof englishText = {
     type: 'Tipo',
     kinds: { invoice: 'Fatture', signed: 'Firmati', email: 'Email', other: 'Altro' },
     direction: 'Ricevute o emesse',
-    anyDirection: 'Tutte',
+    directions: { any: 'Tutte', received: 'Ricevute', issued: 'Emesse' },
+    statuses: {
+      unpaid: 'Non pagate',
+      partial: 'Pagate in parte',
+      paid: 'Pagate',
+      overdue: 'Scadute',
+    },
+    anyCounterparty: 'Chiunque',
+    moreCounterparties: 'Scrivi un nome per trovare le altre.',
+    fixRange: 'Controlla l’intervallo indicato',
     status: 'Stato',
     signature: 'Firma',
     counterparty: 'Controparte',
@@ -91,6 +111,7 @@ export const documentsText: typeof englishText = {
     since: 'Dal {{value}}',
     until: 'Fino al {{value}}',
     amount: 'Importo',
+    noLimit: 'Nessun limite',
     minAmount: 'Minimo',
     maxAmount: 'Massimo',
     atLeast: 'Almeno {{value}}',
@@ -106,13 +127,14 @@ export const documentsText: typeof englishText = {
     save: 'Salva ricerca',
     name: 'Nome',
     renameTitle: 'Rinomina la ricerca',
-    nameRequired: 'Dai un nome alla ricerca',
-    nameTaken: 'Hai già una ricerca con questo nome',
+    errors: {
+      'name-required': 'Dai un nome alla ricerca',
+      'name-taken': 'Hai già una ricerca con questo nome',
+    },
     confirmation: 'Ricerca salvata',
     deleted: 'Ricerca eliminata',
     rename: 'Rinomina {{name}}',
     delete: 'Elimina {{name}}',
-    empty: 'Cerca o filtra i documenti, poi tocca «Salva ricerca» per ritrovarla qui.',
   },
   recent: { title: 'Ricerche recenti' },
 };

@@ -8,6 +8,7 @@ import {
   listYears,
 } from './filter-options.repository';
 import { buildHighlights } from './highlights';
+import { getFigureFilters, type OpenFigureName, type OpenFigures } from './open-figures';
 import { listMatchingLines } from './search-index.repository';
 import { parseSearchWords } from './search-words';
 import {
@@ -64,6 +65,16 @@ export function createSearchService({ database, platform }: ServiceContext) {
     return Object.fromEntries(rows.map(({ month, documentCount }) => [month, documentCount]));
   }
 
+  async function getTotals(criteria: DocumentCriteria): Promise<ResultTotals> {
+    const groups = await sumMatches(database, buildScope(criteria));
+    return {
+      documentCount: groups.reduce((count, group) => count + group.documentCount, 0),
+      sums: groups.flatMap(({ currency, direction, totalCents, openCents }) =>
+        currency === null ? [] : { currency, direction, totalCents, openCents },
+      ),
+    };
+  }
+
   return {
     /** Returns the page that follows `cursor`, or the first one. */
     async listDocuments(
@@ -101,13 +112,16 @@ export function createSearchService({ database, platform }: ServiceContext) {
     listDocumentIds: (criteria: DocumentCriteria) =>
       listMatchingIds(database, buildScope(criteria)),
 
-    async getTotals(criteria: DocumentCriteria): Promise<ResultTotals> {
-      const groups = await sumMatches(database, buildScope(criteria));
+    getTotals,
+
+    async getOpenFigures(): Promise<OpenFigures> {
+      const listSums = async (name: OpenFigureName) =>
+        (await getTotals({ text: '', filters: getFigureFilters(name, getToday()) })).sums;
       return {
-        documentCount: groups.reduce((count, group) => count + group.documentCount, 0),
-        sums: groups.flatMap(({ currency, direction, totalCents, openCents }) =>
-          currency === null ? [] : { currency, direction, totalCents, openCents },
-        ),
+        toPay: await listSums('toPay'),
+        overdue: await listSums('overdue'),
+        dueSoon: await listSums('dueSoon'),
+        toCollect: await listSums('toCollect'),
       };
     },
 
