@@ -79,12 +79,12 @@ export function BulkActionBar() {
         title={t('bulk.statusTitle')}
         actions={[
           {
-            icon: 'checkmark-circle-outline',
+            icon: 'checkmark-done-outline',
             label: t('bulk.mark.paid'),
             onPress: () => setPaymentStatus('paid'),
           },
           {
-            icon: 'ellipse-outline',
+            icon: 'hourglass-outline',
             label: t('bulk.mark.unpaid'),
             description: t('bulk.unpaidDescription'),
             onPress: () => setPaymentStatus('unpaid'),

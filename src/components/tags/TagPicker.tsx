@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import {
@@ -11,8 +12,7 @@ import {
 } from '@/services/tags/tag-rules';
 import type { Tag } from '@/services/tags/tag.types';
 
-import { Button } from '../ui/Button';
-import { ListSkeleton } from '../ui/ListSkeleton';
+import { IconButton } from '../ui/IconButton';
 import { QueryBoundary } from '../ui/QueryBoundary';
 import { TextField } from '../ui/TextField';
 import { TagChips } from './TagChips';
@@ -29,41 +29,46 @@ export function TagPicker({ documentIds, isSaving, onAdd, onRemove }: TagPickerP
   const { t } = useTranslation();
   const { tagService } = useServices();
   const [text, setText] = useState('');
-  const [error, setError] = useState<string>();
   const query = useQuery({
     queryKey: ['tag-usages', documentIds],
     queryFn: () => tagService.listTagUsages(documentIds),
     gcTime: 0,
   });
 
+  const name = findTagByName(query.data ?? [], text)?.name ?? cleanTagName(text);
   const submitName = () => {
-    const name = findTagByName(query.data ?? [], text)?.name ?? cleanTagName(text);
-    if (name === '') setError(t('tags.problems.empty'));
-    else onAdd(name);
+    if (name !== '') onAdd(name);
   };
 
   return (
     <>
-      <TextField
-        label={t('tags.name')}
-        placeholder={t('tags.nameExample')}
-        value={text}
-        error={error}
-        maxLength={MAX_TAG_NAME_LENGTH}
-        returnKeyType="done"
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setError(undefined);
-        }}
-        onSubmitEditing={submitName}
-      />
-      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />}>
+      <View className="flex-row items-end gap-2">
+        <TextField
+          isFlexible
+          label={t('tags.name')}
+          placeholder={t('tags.nameExample')}
+          value={text}
+          maxLength={MAX_TAG_NAME_LENGTH}
+          returnKeyType="done"
+          onChangeText={setText}
+          onSubmitEditing={submitName}
+        />
+        <IconButton
+          isActive
+          icon="add"
+          size="field"
+          accessibilityLabel={t('tags.submit')}
+          isDisabled={name === '' || isSaving}
+          onPress={submitName}
+        />
+      </View>
+      <QueryBoundary query={query} skeleton={null}>
         {(usages) => (
           <>
             <TagChips
               title={t('tags.suggested')}
               tags={suggestTags(usages, text, documentIds.length)}
-              onPress={({ name }) => onAdd(name)}
+              onPress={(tag) => onAdd(tag.name)}
             />
             <TagChips
               isRemovable
@@ -74,7 +79,6 @@ export function TagPicker({ documentIds, isSaving, onAdd, onRemove }: TagPickerP
           </>
         )}
       </QueryBoundary>
-      <Button label={t('tags.submit')} isLoading={isSaving} onPress={submitName} />
     </>
   );
 }
