@@ -17,7 +17,7 @@ export function createBrowserPlatform() {
   const ads = createFakeAds();
   const capabilities = {
     ...createFakes({ readFile: (uri) => toPromise(() => disk.readFile(uri)) }),
-    mailClient: createFakeMailClient(),
+    mailClient: createFakeMailClient(crypto.subtle),
     sqlite: createBrowserSqlite(disk),
   };
   capabilities.device.languageCodes = navigator.languages.map((tag) => tag.replace(/-.*/, ''));

@@ -2,7 +2,7 @@ import type { FakeAds } from '../ads.fake';
 import type { BillingOutcome, FakeBilling } from '../billing.fake';
 import type { SigningSubtle } from '../builders/certificate-signature';
 import type { DevSession } from '../dev-session';
-import type { FakeMailClient, MailOutcome } from '../mail.fake';
+import { TEST_MAIL_ACCOUNT, type FakeMailClient, type MailOutcome } from '../mail.fake';
 import type { Control, Controls } from './control.types';
 import { createToggle } from './create-toggle';
 import { buildInvoiceMessage, loadSampleDocuments, loadStressDocuments } from './load-documents';
@@ -60,6 +60,16 @@ export function createCommonControls({ session, ads, billing, mailClient, subtle
     billingOffline: createBillingOption('offline', 'Offline'),
     activatePro: { section: 'Store', label: 'Activate PRO', run: () => billing.activate('annual') },
     expirePro: { section: 'Store', label: 'Expire PRO', run: () => billing.expire() },
+    addMailAccount: {
+      section: 'Mail server',
+      label: 'Add the test account',
+      async run() {
+        const { entitlementService, mailAccountService } = session.getServices();
+        billing.activate('annual');
+        await entitlementService.refreshEntitlement();
+        await mailAccountService.saveAccount(null, TEST_MAIL_ACCOUNT);
+      },
+    },
     deliverMail: {
       section: 'Mail server',
       label: 'Deliver an invoice',
