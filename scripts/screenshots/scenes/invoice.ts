@@ -113,7 +113,7 @@ defineScene('balances', {}, async (scene) => {
     await pressButton(scene, t('common.back'));
   }
   await app.navigate('InvoiceDetail', { documentId: 999 });
-  await page.getByText(t('invoice.notFound.title')).waitFor();
+  await page.getByText(t('documentDetail.missing.title')).waitFor();
   await capture('deleted');
   await app.runControl('failDatabaseReads');
   await app.navigate('InvoiceDetail', { documentId: 998 });

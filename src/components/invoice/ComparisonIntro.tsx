@@ -49,14 +49,14 @@ export function ComparisonIntro({ versions, rows }: ComparisonIntroProps) {
         <Text variant="subheading">{versions.currentDocument.title}</Text>
         <Text tone="secondary">{t('invoice.comparison.explanation')}</Text>
       </View>
-      {rows.some(({ isIban }) => isIban) && (
+      {versions.currentDocument.direction === 'received' && rows.some(({ isIban }) => isIban) && (
         <Banner
           tone="warning"
           title={t('invoice.comparison.ibanTitle')}
           message={t('invoice.comparison.ibanMessage')}
         />
       )}
-      <Card className="flex-row gap-4">
+      <Card className="flex-row gap-[26px]">
         <VersionColumn
           label={t('invoice.comparison.current')}
           document={versions.currentDocument}

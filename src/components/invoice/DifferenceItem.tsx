@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { DifferenceRow } from '@/services/invoices/comparison-view';
 
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 export function DifferenceItem({ label, currentValue, copyValue, isIban }: DifferenceRow) {
@@ -18,8 +19,11 @@ export function DifferenceItem({ label, currentValue, copyValue, isIban }: Diffe
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
-      <View className="flex-row gap-4">
+      <View className="flex-row gap-1.5">
         <Text className="flex-1">{currentValue}</Text>
+        <View className="pt-[3px]">
+          <Icon name="arrow-forward" size={14} tone="secondary" />
+        </View>
         <Text variant="bodyStrong" tone={isIban ? 'warning' : 'default'} className="flex-1">
           {copyValue}
         </Text>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { LoadedInvoice } from '@/hooks/invoice/useInvoice';
 import type { InvoiceView } from '@/services/invoices/invoice-view';
+import type { LoadedInvoice } from '@/services/invoices/load-invoice';
 
 import { PaymentSection } from '../payments/PaymentSection';
 import { PaymentStatusSelector } from '../payments/PaymentStatusSelector';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import type { LoadedInvoice } from '@/hooks/invoice/useInvoice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { findOnlyOrdinaryVatRow } from '@/services/invoices/amounts-view';
 import type { InvoiceView } from '@/services/invoices/invoice-view';
+import type { LoadedInvoice } from '@/services/invoices/load-invoice';
 import { joinTexts } from '@/services/invoices/view-text';
 
 import { ListGroup } from '../ui/ListGroup';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useViewFile } from '@/hooks/exports/useViewFile';
-import type { LoadedInvoice } from '@/hooks/invoice/useInvoice';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import type { InvoiceView } from '@/services/invoices/invoice-view';
+import type { LoadedInvoice } from '@/services/invoices/load-invoice';
 
 import { SourceFiles } from '../document-detail/SourceFiles';
 import { DocumentRow } from '../documents/DocumentRow';
@@ -26,7 +26,6 @@ export function RelatedFiles({ invoice, view }: { invoice: LoadedInvoice; view: 
           <DocumentRow
             key={document.id}
             document={document}
-            isCounterpartyHidden
             onPress={() => openDocument(document)}
           />
         ))}

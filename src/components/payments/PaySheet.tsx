@@ -70,6 +70,13 @@ export function PaySheet({ invoice, transfer, warnings, isOpen, onClose }: PaySh
       }
     >
       <IbanWarnings warnings={ibanWarnings} onConfirm={confirmIban} />
+      {invoice.document.signatureStatus === 'invalid' && (
+        <Banner
+          tone="danger"
+          title={t('signature.badge.invalid')}
+          message={t('payments.sheet.invalidSignature')}
+        />
+      )}
       {warnings.map(({ type, title, message }) => (
         <Banner key={type} tone="warning" title={title} message={message} />
       ))}

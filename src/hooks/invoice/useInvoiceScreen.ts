@@ -1,20 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { buildInvoiceView } from '@/services/invoices/invoice-view';
+import { loadInvoice } from '@/services/invoices/load-invoice';
 
 import { useExportActions } from '../exports/useExportActions';
 import { useDeleteDocuments } from '../useDeleteDocuments';
 import { useFormatters } from '../useFormatters';
-import { useInvoice } from './useInvoice';
+import { useServices } from '../useServices';
 
 export function useInvoiceScreen(documentId: number) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const navigation = useAppNavigation();
-  const query = useInvoice(documentId);
+  const { invoiceService } = useServices();
+  const query = useQuery({
+    queryKey: ['invoice', documentId],
+    queryFn: () => loadInvoice(invoiceService, documentId),
+  });
   const exportActions = useExportActions(documentId);
   const deleteDocuments = useDeleteDocuments(navigation.goBack);
 

@@ -68,6 +68,8 @@ export const paymentsText = {
     qrCode: 'SEPA QR code for this transfer',
     noQrCode: 'A SEPA QR code needs an amount in euros and a valid SEPA IBAN.',
     noIban: 'The invoice states no IBAN. Ask the supplier for it.',
+    invalidSignature:
+      'The file may have been changed after it was signed. Check with the supplier before you pay.',
     showDetails: 'Show the details anyway',
     markPaid: 'Mark as paid',
     markInstalmentPaid: 'Mark instalment as paid',

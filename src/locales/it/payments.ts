@@ -70,6 +70,8 @@ export const paymentsText: typeof english = {
     qrCode: 'Codice QR SEPA per questo bonifico',
     noQrCode: 'Il codice QR SEPA richiede un importo in euro e un IBAN SEPA valido.',
     noIban: 'La fattura non indica un IBAN. Chiedilo al fornitore.',
+    invalidSignature:
+      'Il file potrebbe essere stato modificato dopo la firma. Chiedi conferma al fornitore prima di pagare.',
     showDetails: 'Mostra comunque i dati',
     markPaid: 'Segna come pagata',
     markInstalmentPaid: 'Segna la rata come pagata',

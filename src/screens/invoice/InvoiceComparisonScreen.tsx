@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MissingDocument } from '@/components/document-detail/MissingDocument';
 import { ComparisonIntro } from '@/components/invoice/ComparisonIntro';
 import { DifferenceItem } from '@/components/invoice/DifferenceItem';
-import { InvoiceNotFound } from '@/components/invoice/InvoiceNotFound';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { getGroupPosition, ListGroupItem } from '@/components/ui/ListGroupItem';
@@ -78,7 +78,7 @@ export function InvoiceComparisonScreen({ navigation, route }: ScreenProps<'Invo
               )}
             />
           ) : (
-            <InvoiceNotFound onBack={navigation.goBack} />
+            <MissingDocument />
           )
         }
       </QueryBoundary>

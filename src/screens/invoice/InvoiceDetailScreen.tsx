@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { MissingDocument } from '@/components/document-detail/MissingDocument';
 import { InvoiceActionBar } from '@/components/invoice/InvoiceActionBar';
-import { InvoiceNotFound } from '@/components/invoice/InvoiceNotFound';
 import { InvoiceSections } from '@/components/invoice/InvoiceSections';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
@@ -34,11 +34,7 @@ export function InvoiceDetailScreen({ navigation, route }: ScreenProps<'InvoiceD
     >
       <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
         {() =>
-          loaded ? (
-            <InvoiceSections {...loaded} onOpenContact={openContact} />
-          ) : (
-            <InvoiceNotFound onBack={navigation.goBack} />
-          )
+          loaded ? <InvoiceSections {...loaded} onOpenContact={openContact} /> : <MissingDocument />
         }
       </QueryBoundary>
     </Screen>

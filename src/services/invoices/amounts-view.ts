@@ -70,19 +70,35 @@ export function buildVatSummary({ vatSummary }: InvoiceContent, context: ViewCon
   }));
 }
 
-function buildContributionRow(
-  { type, rate, amountCents }: Withholding | PensionFund,
-  codeList: 'withholdingType' | 'pensionFund',
+function buildFundRow(
+  { type, rate, amountCents }: PensionFund,
   { t, formatters, currency }: ViewContext,
 ): AmountRow {
   return {
-    label: t(`invoice.fields.${codeList === 'pensionFund' ? 'pensionFunds' : 'withholdings'}`),
-    note: joinTexts([
-      type && getCodeLabel(t, codeList, type),
+    label: joinTexts([t('invoice.fields.pensionFunds'), rate && formatters.formatPercentage(rate)]),
+    note: type ? getCodeLabel(t, 'pensionFund', type) : undefined,
+    value: formatters.formatMoney(amountCents, currency),
+  };
+}
+
+function buildWithholdingRow(
+  { type, rate, amountCents }: Withholding,
+  { t, formatters, currency }: ViewContext,
+): AmountRow {
+  return {
+    label: joinTexts([
+      type ? getCodeLabel(t, 'withholdingType', type) : t('invoice.totals.withholding'),
       rate && formatters.formatPercentage(rate),
     ]),
     value: formatters.formatMoney(amountCents, currency),
   };
+}
+
+/** One withholding names the step; several are itemised below it. */
+function describeWithholdingStep(rows: readonly AmountRow[]): Partial<AmountRow> {
+  const [firstRow] = rows;
+  if (firstRow && rows.length === 1) return { label: firstRow.label };
+  return { note: rows.map(({ label, value }) => `${label}: ${value}`).join('; ') };
 }
 
 /** Returns the rows up to the total, then the steps to the amount payable, in the file's sign. */
@@ -96,15 +112,13 @@ export function buildTotals(content: InvoiceContent, context: ViewContext): Amou
         ? t('invoice.totals.stampDutyDeclared')
         : formatters.formatMoney(cents, currency),
   });
-  const withholdingRows = content.withholdings.map((withholding) =>
-    buildContributionRow(withholding, 'withholdingType', context),
-  );
+  const withholdingRows = content.withholdings.map((item) => buildWithholdingRow(item, context));
   const vatRow = buildRow('vat', amounts.vatCents);
   const onlyVatRow = findOnlyOrdinaryVatRow(content);
   const isWithholdingAStep = amounts.payableSteps.some(({ type }) => type === 'withholding');
 
   const totalRows = [
-    ...content.pensionFunds.map((fund) => buildContributionRow(fund, 'pensionFund', context)),
+    ...content.pensionFunds.map((fund) => buildFundRow(fund, context)),
     buildRow('taxable', amounts.taxableCents),
     { ...vatRow, label: (onlyVatRow && describeVat(onlyVatRow, context)) ?? vatRow.label },
     ...(stampDuty ? [buildRow('stampDuty', stampDuty.amountCents)] : []),
@@ -115,18 +129,12 @@ export function buildTotals(content: InvoiceContent, context: ViewContext): Amou
   ];
   if (amounts.payableSteps.length === 0) return totalRows;
 
-  const withholdingNote = joinTexts(
-    withholdingRows.map(({ note, value }) =>
-      joinTexts([note, withholdingRows.length > 1 && value]),
-    ),
-    '; ',
-  );
   const payableKey = amounts.balance === 'credit' ? 'credited' : 'payable';
   return [
     ...totalRows,
     ...amounts.payableSteps.map(({ type, amountCents }) => ({
       ...buildRow(type, toSignedCents(amounts, amountCents)),
-      note: type === 'withholding' ? withholdingNote : undefined,
+      ...(type === 'withholding' && describeWithholdingStep(withholdingRows)),
     })),
     { ...buildRow(payableKey, toSignedCents(amounts, amounts.payableCents)), isEmphasized: true },
   ];

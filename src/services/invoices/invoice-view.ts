@@ -23,10 +23,8 @@ function buildPartyView(role: 'supplier' | 'customer', party: Party, t: TFunctio
     label: t(`invoice.${role}`),
     name: party.name || t('invoice.unnamedParty'),
     details: listPresentTexts([
-      joinTexts([
-        vatId && t('invoice.vatId', { value: vatId }),
-        taxCode && t('invoice.taxCode', { value: taxCode }),
-      ]),
+      vatId && t('invoice.vatId', { value: vatId }),
+      taxCode && t('invoice.taxCode', { value: taxCode }),
       joinTexts([party.address, country !== DOMESTIC_COUNTRY && country], ', '),
       joinTexts([party.email, party.phone]),
       taxRegime !== ORDINARY_TAX_REGIME &&
@@ -43,8 +41,8 @@ function buildReferenceView(reference: DocumentReference, { t, formatters }: Vie
     label: t(`invoice.referenceType.${reference.type}`),
     value: joinTexts([
       number && date ? t('invoice.referenceDate', { number, date }) : (number ?? date),
-      cig && `CIG ${cig}`,
-      cup && `CUP ${cup}`,
+      cig && `CIG\u00A0${cig}`,
+      cup && `CUP\u00A0${cup}`,
     ]),
   };
 }
