@@ -1,11 +1,13 @@
+// A change in the meaning of the disclaimer also raises DISCLAIMER_VERSION.
+const shortDisclaimer =
+  'Faldone gives no tax, accounting or legal advice and does not replace a compliant digital preservation service.';
+
 export const legalText = {
-  // A change in the meaning of the disclaimer also raises DISCLAIMER_VERSION.
   disclaimer: {
     title: 'An organiser, not an adviser',
-    text: 'Faldone gives no tax, accounting or legal advice and does not replace a compliant digital preservation service. You remain responsible for your documents.',
+    text: `${shortDisclaimer} You remain responsible for your documents.`,
   },
-  shortDisclaimer:
-    'Faldone gives no tax, accounting or legal advice and does not replace a compliant digital preservation service.',
+  shortDisclaimer,
   title: 'Legal notes',
   appVersion: 'App version',
   accepted: 'Accepted',

@@ -1,12 +1,15 @@
 import type { legalText as english } from '../en/legal';
 
+// A change in the meaning of the disclaimer also raises DISCLAIMER_VERSION.
+const shortDisclaimer =
+  'Faldone non offre consulenza fiscale, contabile o legale e non sostituisce un servizio di conservazione digitale a norma.';
+
 export const legalText: typeof english = {
   disclaimer: {
     title: 'Un archivio, non un consulente',
-    text: 'Faldone non offre consulenza fiscale, contabile o legale e non sostituisce un servizio di conservazione digitale a norma. La responsabilità dei tuoi documenti resta tua.',
+    text: `${shortDisclaimer} La responsabilità dei tuoi documenti resta tua.`,
   },
-  shortDisclaimer:
-    'Faldone non offre consulenza fiscale, contabile o legale e non sostituisce un servizio di conservazione digitale a norma.',
+  shortDisclaimer,
   title: 'Note legali',
   appVersion: 'Versione dell’app',
   accepted: 'Accettazione',
