@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { createStore } from 'zustand';
 
+import { ProPromotionSlot } from '@/ads/ProPromotionSlot';
 import type { AdSlot, AdSlotId } from '@/platform/ads';
 
 export interface FakeAds {
@@ -10,16 +11,19 @@ export interface FakeAds {
   readonly receivedProps: { slotId: AdSlotId }[];
   /** A failing slot throws while it renders. */
   setFailing(isFailing: boolean): void;
+  /** Shows the release's promotion instead of the blank placeholder. */
+  setShowingPromotion(isShowingPromotion: boolean): void;
 }
 
 export function createFakeAds(): FakeAds {
-  const failure = createStore<boolean>(() => false);
+  const store = createStore(() => ({ isFailing: false, isShowingPromotion: false }));
   const receivedProps: FakeAds['receivedProps'] = [];
 
   function FakeAdSlot(props: { slotId: AdSlotId }) {
-    const isFailing = useSyncExternalStore(failure.subscribe, failure.getState);
+    const { isFailing, isShowingPromotion } = useSyncExternalStore(store.subscribe, store.getState);
     receivedProps.push(props);
     if (isFailing) throw new Error(`ad slot ${props.slotId} is set to fail`);
+    if (isShowingPromotion) return <ProPromotionSlot {...props} />;
 
     return (
       <View style={styles.slot} testID={`ad-${props.slotId}`}>
@@ -31,7 +35,8 @@ export function createFakeAds(): FakeAds {
   return {
     AdSlot: FakeAdSlot,
     receivedProps,
-    setFailing: (isFailing) => failure.setState(isFailing),
+    setFailing: (isFailing) => store.setState({ isFailing }),
+    setShowingPromotion: (isShowingPromotion) => store.setState({ isShowingPromotion }),
   };
 }
 

@@ -53,6 +53,9 @@ export function createCommonControls({ session, ads, billing, mailClient, subtle
     },
     restartApp: { section: 'App', label: 'Restart the app', run: () => session.restartApp() },
     failAd: createToggle('App', 'Fail the ad', (isOn) => ads.setFailing(isOn)),
+    showPromotion: createToggle('App', 'Show the release ad', (isOn) =>
+      ads.setShowingPromotion(isOn),
+    ),
     billingSuccess: createBillingOption('success', 'Success'),
     billingCancelled: createBillingOption('cancelled', 'Cancelled'),
     billingPending: createBillingOption('pending', 'Pending'),

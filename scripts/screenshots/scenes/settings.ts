@@ -43,6 +43,14 @@ defineScene('vat-id', {}, async ({ app, page, t, capture }) => {
   await capture('invalid');
 });
 
+defineScene('promotion', {}, async ({ app, page, t, capture }) => {
+  await app.runControl('showPromotion');
+  await app.importFiles([{ name: 'fattura.xml', bytes: buildInvoiceBytes() }]);
+  await page.getByText(t('ads.promotions.documents-list')).waitFor();
+  await app.scrollBy(4000);
+  await capture();
+});
+
 defineScene('lock', {}, async ({ app, page, t, capture }) => {
   await app.runControl('failUnlock');
   await app.evaluate(({ session }) =>
