@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useMailAccountActions } from '@/hooks/mail/useMailAccountActions';
 import { useIsPro } from '@/hooks/pro/useProGate';
 import { useFormatters } from '@/hooks/useFormatters';
+import { DEFAULT_FOLDER } from '@/services/mail/mail-providers';
 import type { MailAccount } from '@/services/mail/mail.types';
 
 import { ActionMenu } from '../ui/ActionMenu';
@@ -11,6 +12,7 @@ import { IconTile } from '../ui/IconTile';
 import { KeyValueRow } from '../ui/KeyValueRow';
 import { ListGroup } from '../ui/ListGroup';
 import { RowContainer } from '../ui/RowContainer';
+import { StatusChip } from '../ui/StatusChip';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 import { SyncPanel } from './SyncPanel';
@@ -22,12 +24,7 @@ export function MailAccountCard({ account }: { account: MailAccount }) {
   const { name, editAccount, deleteAccount, setAutoImport } = useMailAccountActions(account);
   const { settings, lastSyncAt, isAutoImportEnabled, isPaused } = account;
 
-  const details = [
-    t(settings.isPec ? 'mail.account.pec' : 'mail.account.imap'),
-    settings.label ? settings.username : settings.host,
-    settings.folder !== 'INBOX' && settings.folder,
-    !settings.isTlsEnabled && t('mail.account.unencrypted'),
-  ];
+  const protocol = t(settings.isPec ? 'mail.account.pec' : 'mail.account.imap');
   const actions = [
     { label: t('mail.account.edit'), icon: 'create-outline', onPress: editAccount },
     {
@@ -46,12 +43,20 @@ export function MailAccountCard({ account }: { account: MailAccount }) {
           <Text variant="subheading" role="heading" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" tone="secondary">
-            {details.filter(Boolean).join(' · ')}
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {protocol} · {settings.label ? settings.username : settings.host}
           </Text>
+          {!settings.isTlsEnabled && (
+            <View className="mt-1 flex-row">
+              <StatusChip tone="warning" label={t('mail.account.unencrypted')} />
+            </View>
+          )}
         </View>
         <ActionMenu title={name} actions={actions} />
       </RowContainer>
+      {settings.folder !== DEFAULT_FOLDER && (
+        <KeyValueRow label={t('mail.form.folder')} value={settings.folder} />
+      )}
       <KeyValueRow
         label={t('mail.account.lastSync')}
         value={lastSyncAt ? formatDateTime(lastSyncAt) : t('mail.account.neverSynced')}

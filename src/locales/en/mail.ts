@@ -28,7 +28,7 @@ export const mailText = {
   account: {
     pec: 'PEC',
     imap: 'IMAP',
-    unencrypted: 'not encrypted',
+    unencrypted: 'Not encrypted',
     lastSync: 'Last sync',
     neverSynced: 'Never',
     paused: 'Paused until you edit the account',
@@ -97,7 +97,7 @@ export const mailText = {
     messageCount_one: 'The folder holds 1 message.',
     messageCount_other: 'The folder holds {{count}} messages.',
     errors: {
-      host: 'Enter only the server name, such as imap.example.com.',
+      host: 'Enter a name such as imap.example.com.',
       port: 'From 1 to 65535.',
       username: 'Enter the username.',
       password: 'Enter the password.',

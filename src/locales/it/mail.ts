@@ -30,7 +30,7 @@ export const mailText: typeof english = {
   account: {
     pec: 'PEC',
     imap: 'IMAP',
-    unencrypted: 'non cifrato',
+    unencrypted: 'Non cifrato',
     lastSync: 'Ultima sincronizzazione',
     neverSynced: 'Mai',
     paused: 'In pausa finché non modifichi l’account',
@@ -100,7 +100,7 @@ export const mailText: typeof english = {
     messageCount_one: 'Nella cartella c’è 1 messaggio.',
     messageCount_other: 'Nella cartella ci sono {{count}} messaggi.',
     errors: {
-      host: 'Scrivi solo il nome del server, come imap.example.com.',
+      host: 'Inserisci un nome come imap.example.com.',
       port: 'Da 1 a 65535.',
       username: 'Inserisci il nome utente.',
       password: 'Inserisci la password.',

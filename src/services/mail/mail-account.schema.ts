@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { IMAP_TLS_PORT } from './mail-providers';
+import { DEFAULT_FOLDER, IMAP_TLS_PORT } from './mail-providers';
 import type { MailAccount, MailSettings } from './mail.types';
 
 const MAX_PORT = 65_535;
@@ -75,7 +75,7 @@ export function toAccountValues(account: MailAccount | null): MailAccountValues 
     isTlsEnabled: true,
     username: '',
     password: '',
-    folder: 'INBOX',
+    folder: DEFAULT_FOLDER,
     isPec: false,
     isAutoImportEnabled: true,
   };

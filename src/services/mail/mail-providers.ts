@@ -1,5 +1,6 @@
 export const IMAP_TLS_PORT = 993;
 export const IMAP_PLAIN_PORT = 143;
+export const DEFAULT_FOLDER = 'INBOX';
 
 /** Each listens on `IMAP_TLS_PORT`. */
 export const PEC_PROVIDERS = [
