@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import type { RootStackParamList } from '@/navigation/navigation.types';
@@ -9,8 +9,14 @@ import { getRootServices } from '@/services/root-services';
 
 import { TEST_NOW } from './test-services';
 
+// A query waits for real database and file I/O, which can exceed the default of one second.
+configure({ asyncUtilTimeout: 15_000 });
+
 /** Starts the whole app on `platform` as it is, in English. */
 export async function launchApp(platform: Platform) {
+  // Real I/O settles at any moment, also between two queries of a test, so React renders on its
+  // own schedule here as it does on a phone. Events and `navigate` still run inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const navigationRef = createNavigationContainerRef<RootStackParamList>();
   render(<App platform={platform} navigationRef={navigationRef} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
