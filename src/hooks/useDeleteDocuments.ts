@@ -26,12 +26,14 @@ function describeDeletion(
     .map(([key, count]) =>
       t(`documentDetail.deletion.${key}`, { count, total: formatInteger(count) }),
     );
-  const sentences = [
+  const effects = [
     items.length > 0 && t('documentDetail.deletion.alsoDeleted', { items: items.join(', ') }),
     invoiceCount > 0 && t('documentDetail.deletion.contactsKept'),
-    t('documentDetail.deletion.consequence', { count: requestedCount + dependentCount }),
   ];
-  return sentences.filter(Boolean).join(' ');
+  const consequence = t('documentDetail.deletion.consequence', {
+    count: requestedCount + dependentCount,
+  });
+  return [effects.filter(Boolean).join(' '), consequence].filter(Boolean).join('\n\n');
 }
 
 /**

@@ -26,7 +26,11 @@ async function buildFiles() {
     ],
   });
   const longEmail = buildEmail({ subject: PARAGRAPH.repeat(2), text: PARAGRAPH.repeat(2000) });
-  const receipt = buildSdiReceiptBytes({ type: 'rejected', invoiceFileName: INVOICE_FILE_NAME });
+  const receipt = buildSdiReceiptBytes({
+    type: 'rejected',
+    reasons: [{ code: '00305', description: 'IdFiscaleIVA del cessionario non valido' }],
+    invoiceFileName: INVOICE_FILE_NAME,
+  });
   const zip = await buildZip({ 'nota.pdf': buildPdf('Nota'), ...Object.fromEntries(invoices) });
   return {
     'long-email': { name: 'condizioni.eml', bytes: longEmail },
@@ -40,10 +44,10 @@ async function buildFiles() {
 
 defineScene('detail', {}, async ({ app, page, t, capture }) => {
   const files = await buildFiles();
-  const results = await app.importFiles(Object.values(files));
-  for (const [index, name] of Object.keys(files).entries()) {
+  await app.importFiles(Object.values(files));
+  for (const [name, file] of Object.entries(files)) {
     await app.navigate('Tabs');
-    await app.navigate('DocumentDetail', { documentId: results[index].documentIds[0] });
+    await app.navigate('DocumentDetail', { documentId: await app.findDocumentId(file.name) });
     await page.getByRole('button', { name: t('common.share') }).waitFor();
     await capture(name);
   }

@@ -1,3 +1,5 @@
+import type { Bytes } from '@/lib/bytes';
+
 import { buildEmail } from '../../../dev/builders/email';
 import { buildEnvelope } from '../../../dev/builders/envelope';
 import { buildInvoiceBytes } from '../../../dev/builders/invoice';
@@ -7,7 +9,7 @@ import { defineScene } from '../define-scene';
 
 const buildInvoice = (number: string) => buildInvoiceBytes({ number, date: '2026-11-02' });
 
-function buildInvoiceZip(invoiceCount: number, otherEntries: Record<string, Uint8Array> = {}) {
+function buildInvoiceZip(invoiceCount: number, otherEntries: Record<string, Bytes> = {}) {
   const invoices = Array.from(
     { length: invoiceCount },
     (_, index) => [`IT04512870231_${1000 + index}.xml`, buildInvoice(`Z/${index + 1}`)] as const,
@@ -42,7 +44,7 @@ defineScene('results', {}, async ({ app, page, t, capture }) => {
   await page.getByText(t('import.titles.finished')).waitFor();
   await capture();
   await page.getByRole('button', { name: t('import.filters.problem', { total: 3 }) }).click();
-  await app.scrollBy(300);
+  await app.scrollBy(200);
   await capture('problems');
   await page.getByRole('button', { name: t('import.filters.warning', { total: 2 }) }).click();
   await capture('warnings');

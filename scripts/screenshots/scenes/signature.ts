@@ -16,10 +16,10 @@ const ENVELOPES: Record<string, EnvelopeOptions> = {
 
 defineScene('report', {}, async ({ app, page, t, capture }) => {
   for (const [name, options] of Object.entries(ENVELOPES)) {
-    const bytes = await buildEnvelope(buildInvoiceBytes({ number: name }), options);
-    const [result] = await app.importFiles([{ name: 'IT04512870231_0418.xml.p7m', bytes }]);
+    const bytes = await buildEnvelope(buildInvoiceBytes({ number: `N/${name}` }), options);
+    await app.importFiles([{ name: 'IT04512870231_0418.xml.p7m', bytes }]);
     await app.navigate('Tabs');
-    await app.navigate('SignatureReport', { documentId: result.documentIds[0] });
+    await app.navigate('SignatureReport', { documentId: await app.findDocumentId(`N/${name}`) });
     await page.getByText(t('signature.checks.revocation')).last().waitFor();
     await capture(name);
   }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -23,6 +23,9 @@ const STATUS_TONES: Record<ImportStatus, StatusTone> = {
   failed: 'danger',
   stopped: 'neutral',
 };
+
+/** From this text size on, the name wraps and the chip has a line of its own. */
+const LARGE_FONT_SCALE = 1.35;
 
 /** By depth. Deeper rows keep the last indent, so that their text stays readable. */
 const INDENT_CLASSES = ['', 'pl-3', 'pl-6'];
@@ -62,11 +65,13 @@ export function ImportResultRow({ row, onToggle, onOpen }: ImportResultRowProps)
   );
   const canOpen = result.documentIds.length > 0 || result.envelopeId !== null;
   const openResult = canOpen ? () => onOpen(result) : undefined;
+  const isLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const hasToggle = isExpanded !== null;
 
   return (
     <RowContainer
       onPress={hasToggle ? () => onToggle(key) : openResult}
+      testID="import-row"
       aria-expanded={isExpanded ?? undefined}
     >
       <View className={`self-start ${INDENT_CLASSES[Math.min(depth, INDENT_CLASSES.length - 1)]}`}>
@@ -79,20 +84,23 @@ export function ImportResultRow({ row, onToggle, onOpen }: ImportResultRowProps)
         )}
       </View>
       <View className="flex-1 gap-0.5">
-        {/* The chip moves below the name when the name would be left too little room. */}
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text variant="bodyStrong" numberOfLines={2} className="shrink grow basis-32">
+        <View className="flex-row items-center gap-2">
+          {/* SdI file names differ only in their last characters. */}
+          <Text
+            variant="bodyStrong"
+            numberOfLines={isLargeText ? undefined : 1}
+            ellipsizeMode="middle"
+            className="flex-1"
+          >
             {fileName}
           </Text>
-          <StatusChip label={t(`import.statuses.${status}`)} tone={STATUS_TONES[status]} />
+          {hasToggle && (
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
+          )}
         </View>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 gap-0.5">
-            {containerNames.length > 0 && (
-              <Text variant="caption" tone="secondary" numberOfLines={2}>
-                {t('import.row.inside', { path: containerNames.join(' › ') })}
-              </Text>
-            )}
+        {/* The chip moves below the text when the text would be left too little room. */}
+        <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
+          <View className={`shrink grow gap-0.5 pt-0.5 ${isLargeText ? 'basis-full' : 'basis-28'}`}>
             {!!description && (
               <Text variant="caption" tone="secondary">
                 {description}
@@ -106,11 +114,13 @@ export function ImportResultRow({ row, onToggle, onOpen }: ImportResultRowProps)
                 text={t(`signature.badge.${signatureStatus}`)}
               />
             )}
+            {containerNames.length > 0 && (
+              <Text variant="caption" tone="secondary" numberOfLines={2}>
+                {t('import.row.inside', { path: containerNames.join(' › ') })}
+              </Text>
+            )}
           </View>
-          {hasToggle && (
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
-          )}
-          {!hasToggle && canOpen && <Icon name="chevron-forward" size={18} tone="secondary" />}
+          <StatusChip label={t(`import.statuses.${status}`)} tone={STATUS_TONES[status]} />
         </View>
       </View>
     </RowContainer>

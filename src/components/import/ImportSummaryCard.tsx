@@ -7,13 +7,13 @@ import type { SummaryFigure } from '@/components/ui/SummaryFigures';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { ImportCategory, ImportSummary } from '@/store/import-progress';
+import type { ImportSummary } from '@/store/import-progress';
 
 export function ImportSummaryCard({ counts, readCount, totalCount }: ImportSummary) {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
 
-  const buildFigure = (category: Exclude<ImportCategory, 'warning'>, tone?: Tone) => ({
+  const buildFigure = (category: 'imported' | 'duplicate' | 'problem', tone?: Tone) => ({
     label: t(`import.figures.${category}`),
     value: formatInteger(counts[category]),
     tone: counts[category] > 0 ? tone : undefined,
@@ -22,7 +22,6 @@ export function ImportSummaryCard({ counts, readCount, totalCount }: ImportSumma
     buildFigure('imported'),
     buildFigure('duplicate'),
     buildFigure('problem', 'danger'),
-    ...(counts.stopped > 0 ? [buildFigure('stopped', 'warning')] : []),
   ];
 
   return (

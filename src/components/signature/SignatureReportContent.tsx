@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -12,11 +13,20 @@ import { CheckRow } from './CheckRow';
 import { SIGNATURE_STYLES } from './signature-styles';
 import { SignerSection } from './SignerSection';
 
-export function SignatureReportContent({ view }: { view: SignatureView }) {
+interface SignatureReportContentProps {
+  view: SignatureView;
+  fileName: string;
+}
+
+export function SignatureReportContent({ view, fileName }: SignatureReportContentProps) {
+  const { t } = useTranslation();
   const { icon, tone } = SIGNATURE_STYLES[view.status];
   return (
     <>
-      <SummaryCard tone={tone}>
+      <SummaryCard
+        tone={tone}
+        figures={[{ label: t('documentDetail.formats.file'), value: fileName }]}
+      >
         {/* A long status moves below the icon instead of breaking inside the word. */}
         <View className="flex-row flex-wrap items-center gap-x-3.5 gap-y-2">
           <Icon name={icon} size={48} tone={STATUS_STYLES[tone].contentTone} />

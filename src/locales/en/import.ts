@@ -30,7 +30,6 @@ export const importText = {
     imported: 'Imported',
     duplicate: 'Duplicate',
     problem: 'Problems',
-    stopped: 'Not read',
   },
   filters: {
     all: 'All',

@@ -35,7 +35,7 @@ export const signatureText = {
     countersignatureIntegrity: 'Countersignature is intact',
     validity: 'Certificate was in date',
     atSigningTime: 'At the signing time the file states',
-    atImportTime: 'On the day of the import, as the file states no signing time',
+    atImportTime: 'Checked on the day of the import, as the file states no signing time',
     trust: 'Issuer is on the Italian trusted list',
     trustedList: 'List of {{date}}, stored on this phone',
     revocation: 'Revocation not checked',
@@ -74,7 +74,7 @@ export const signatureText = {
     },
     'certificate-out-of-date': {
       title: 'Certificate was not in date',
-      detail: 'It had expired, or was not valid yet.',
+      detail: 'When the file was signed, it had expired or was not valid yet.',
     },
     'issuer-not-trusted': {
       title: 'Issuer is not on the Italian trusted list',

@@ -32,7 +32,6 @@ export const importText: typeof english = {
     imported: 'Importati',
     duplicate: 'Duplicati',
     problem: 'Problemi',
-    stopped: 'Non letti',
   },
   filters: {
     all: 'Tutti',

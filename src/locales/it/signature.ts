@@ -37,7 +37,8 @@ export const signatureText: typeof english = {
     countersignatureIntegrity: 'La controfirma è integra',
     validity: 'Il certificato era in corso di validità',
     atSigningTime: 'Alla data di firma indicata nel file',
-    atImportTime: 'Al giorno dell’importazione, perché il file non indica la data di firma',
+    atImportTime:
+      'Verificato al giorno dell’importazione, perché il file non indica la data di firma',
     trust: 'Il certificatore è nell’elenco di fiducia italiano',
     trustedList: 'Elenco del {{date}}, salvato sul telefono',
     revocation: 'Revoca non verificata',
@@ -75,7 +76,7 @@ export const signatureText: typeof english = {
     },
     'certificate-out-of-date': {
       title: 'Certificato fuori validità',
-      detail: 'Era scaduto, o non ancora valido.',
+      detail: 'Al momento della firma era scaduto, o non ancora valido.',
     },
     'issuer-not-trusted': {
       title: 'Il certificatore non è nell’elenco di fiducia italiano',

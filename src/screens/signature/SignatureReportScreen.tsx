@@ -31,8 +31,7 @@ export function SignatureReportScreen({ navigation, route }: ScreenProps<'Signat
     <Screen
       header={
         <ScreenHeader
-          overline={t('signature.title')}
-          title={query.data?.signedFileName ?? undefined}
+          title={t('signature.title')}
           action={shareButton}
           onBack={navigation.goBack}
         />
@@ -41,7 +40,7 @@ export function SignatureReportScreen({ navigation, route }: ScreenProps<'Signat
       <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
         {({ signedFileName, view }) => {
           if (signedFileName === null) return <MissingDocument />;
-          if (view) return <SignatureReportContent view={view} />;
+          if (view) return <SignatureReportContent view={view} fileName={signedFileName} />;
           return (
             <EmptyState
               icon="shield-outline"

@@ -69,7 +69,7 @@ export function buildSignerChecks(signer: SignerReport, context: CheckContext): 
     ? t('signature.checks.trustedList', { date: formatDay(trustedListIssuedAt, formatters) })
     : '';
   const noteByProblem: Partial<Record<SignatureProblem, string>> = {
-    'certificate-out-of-date': timeNote,
+    'certificate-out-of-date': signer.signingTime ? '' : timeNote,
     'issuer-not-trusted': listNote,
     'issuer-not-active': listNote,
   };
