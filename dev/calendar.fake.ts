@@ -9,18 +9,29 @@ import {
 export interface FakeCalendar extends DeviceCalendar, FakePermissionGate {
   /** Keyed by event id. Deleting an entry models the user deleting that event. */
   readonly events: Map<string, AllDayEvent>;
+  /** Models an iPhone that allows no local calendar. */
+  isRefusingCalendar: boolean;
 }
 
 export function createFakeCalendar(): FakeCalendar {
   const gate = createFakePermissionGate();
   const events = new Map<string, AllDayEvent>();
   let createdEventCount = 0;
+  let hasCalendar = false;
 
-  return {
+  const calendar: FakeCalendar = {
     ...gate,
     events,
+    isRefusingCalendar: false,
+    hasCalendar: () => runWithPermission(gate, () => hasCalendar),
+    createCalendar: () =>
+      runWithPermission(gate, () => {
+        if (calendar.isRefusingCalendar) throw new Error('isRefusingCalendar is true');
+        hasCalendar = true;
+      }),
     createEvent: (event) =>
       runWithPermission(gate, () => {
+        if (!hasCalendar) throw new Error('hasCalendar is false');
         createdEventCount += 1;
         const eventId = `event-${createdEventCount}`;
         events.set(eventId, event);
@@ -42,6 +53,11 @@ export function createFakeCalendar(): FakeCalendar {
           (event) => event.date === date,
         ),
       ),
-    deleteCalendar: () => runWithPermission(gate, () => events.clear()),
+    deleteCalendar: () =>
+      runWithPermission(gate, () => {
+        hasCalendar = false;
+        events.clear();
+      }),
   };
+  return calendar;
 }

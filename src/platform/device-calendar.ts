@@ -10,7 +10,10 @@ export interface AllDayEvent {
 
 /** The app's own local calendar, which is never part of a synchronised account. */
 export interface DeviceCalendar extends PermissionGate {
-  /** Creates the calendar when it is missing, and resolves with the event id. */
+  hasCalendar(): Promise<boolean>;
+  /** Rejects when the system allows no local calendar. */
+  createCalendar(): Promise<void>;
+  /** Resolves with the event id. Rejects when the calendar is missing. */
   createEvent(event: AllDayEvent): Promise<string>;
   /** Resolves false when the event no longer exists. */
   updateEvent(eventId: string, event: AllDayEvent): Promise<boolean>;

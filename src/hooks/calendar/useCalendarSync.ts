@@ -1,3 +1,7 @@
+import { useIsPro } from '../pro/useProGate';
+import { useServices } from '../useServices';
+import { useSyncTrigger } from './useSyncTrigger';
+
 export function useCalendarSync(): void {
-  return;
+  useSyncTrigger(useServices().calendarSyncService.syncEvents, useIsPro());
 }

@@ -1,3 +1,25 @@
 import type { calendarSyncText as english } from '../en/calendar-sync';
 
-export const calendarSyncText: typeof english = {};
+export const calendarSyncText: typeof english = {
+  title: 'Sincronizza con il calendario',
+  status: {
+    synced: 'Le scadenze sono nel calendario “Faldone” di questo telefono.',
+    pending_one: 'Aggiornamento di {{total}} evento…',
+    pending_other: 'Aggiornamento di {{total}} eventi…',
+    paused: 'In pausa finché non riattivi PRO. Gli eventi restano come sono.',
+  },
+  problems: {
+    denied:
+      'La sincronizzazione è disattivata perché Faldone non ha accesso al calendario. Consenti l’accesso completo nelle impostazioni, poi riattivala.',
+    refused:
+      'La sincronizzazione è disattivata perché questo telefono non consente un calendario solo locale, come può accadere con Calendario iCloud. Faldone non scrive mai in un calendario online.',
+    failed: 'Alcuni eventi non sono stati aggiornati. Le tue scadenze non sono cambiate.',
+  },
+  removed: 'Gli eventi sono stati rimossi dal calendario',
+  changeFailed: 'Non è stato possibile modificare il calendario del telefono. Riprova.',
+  event: {
+    outgoingAmount: 'In uscita: {{amount}}',
+    incomingAmount: 'In entrata: {{amount}}',
+    invoice: 'Fattura {{number}}',
+  },
+};

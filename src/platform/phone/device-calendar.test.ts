@@ -52,6 +52,13 @@ it("writes to the local calendar, not to an account's of the same name", async (
   expect(calendarModule.createEventAsync).toHaveBeenCalledWith('own', expect.anything());
 });
 
+it("does not take an account's calendar of the same name for its own", async () => {
+  setCalendars(accountCalendar);
+
+  expect(await phoneCalendar.hasCalendar()).toBe(false);
+  await expect(phoneCalendar.createEvent(deadline)).rejects.toThrow('No local calendar');
+});
+
 it('updates an event of its calendar', async () => {
   setStoredEvent('own');
 
@@ -115,18 +122,15 @@ describeOn('ios', () => {
   });
 
   it('creates its calendar in the local source', async () => {
-    setCalendars(accountCalendar);
-
-    await phoneCalendar.createEvent(deadline);
+    await phoneCalendar.createCalendar();
 
     expect(getCreatedCalendar()).toMatchObject({ sourceId: 'local-source' });
   });
 
   it('rejects rather than use an account when there is no local source', async () => {
-    setCalendars(accountCalendar);
     setSources('caldav');
 
-    await expect(phoneCalendar.createEvent(deadline)).rejects.toThrow('is local');
+    await expect(phoneCalendar.createCalendar()).rejects.toThrow('is local');
   });
 });
 
@@ -142,9 +146,7 @@ describeOn('android', () => {
   });
 
   it('creates a visible calendar in a local account', async () => {
-    setCalendars(accountCalendar);
-
-    await phoneCalendar.createEvent(deadline);
+    await phoneCalendar.createCalendar();
 
     expect(getCreatedCalendar()).toMatchObject({
       source: { isLocalAccount: true },

@@ -75,9 +75,9 @@ async function findCalendarId(): Promise<string | null> {
   return calendars.find((calendar) => system.isOwnCalendar(calendar))?.id ?? null;
 }
 
-async function createCalendar(): Promise<string> {
+async function createCalendar(): Promise<void> {
   const details = await system.getCalendarDetails();
-  return Calendar.createCalendarAsync({ title: CALENDAR_NAME, color: CALENDAR_COLOR, ...details });
+  await Calendar.createCalendarAsync({ title: CALENDAR_NAME, color: CALENDAR_COLOR, ...details });
 }
 
 /** An id from a restored backup can belong to an unrelated event on this device. */
@@ -106,8 +106,11 @@ export const phoneCalendar: DeviceCalendar = {
     Calendar.getCalendarPermissionsAsync,
     Calendar.requestCalendarPermissionsAsync,
   ),
+  hasCalendar: async () => (await findCalendarId()) !== null,
+  createCalendar,
   async createEvent(event) {
-    const calendarId = (await findCalendarId()) ?? (await createCalendar());
+    const calendarId = await findCalendarId();
+    if (calendarId === null) throw new Error(`No local calendar is named ${CALENDAR_NAME}`);
     return Calendar.createEventAsync(calendarId, toEventDetails(event));
   },
   async updateEvent(eventId, event) {

@@ -9,17 +9,11 @@ import { createPermissionGate } from './permission-gate';
 
 const CHANNEL_ID = 'deadlines';
 
-/** iOS drops pending notifications beyond this count. */
-export const MAX_PENDING_REMINDER_COUNT = 64;
-
 async function scheduleReminders(reminders: readonly Reminder[]): Promise<void> {
   await ExpoNotifications.cancelAllScheduledNotificationsAsync();
-  const nearestReminders = reminders
-    // A trigger in the past rejects on iOS.
-    .filter(({ triggerAt }) => triggerAt.getTime() > Date.now())
-    .sort((left, right) => left.triggerAt.getTime() - right.triggerAt.getTime())
-    .slice(0, MAX_PENDING_REMINDER_COUNT);
-  for (const { deadlineId, triggerAt, title, body } of nearestReminders) {
+  // A trigger in the past rejects on iOS.
+  const futureReminders = reminders.filter(({ triggerAt }) => triggerAt.getTime() > Date.now());
+  for (const { deadlineId, triggerAt, title, body } of futureReminders) {
     await ExpoNotifications.scheduleNotificationAsync({
       content: { title, body, sound: true, data: { deadlineId } },
       trigger: {

@@ -1,7 +1,111 @@
+import { createStore } from 'zustand/vanilla';
+
+import { coalesceRuns, createTaskQueue } from '@/lib/task-queue';
+
+import type { EntitlementService } from '../pro/entitlement.service';
 import type { ServiceContext } from '../service-context';
+import {
+  calendarSyncSetting,
+  countChangedRecords,
+  deleteAllRecords,
+  listChangedRecords,
+  resetAllRecords,
+  type CalendarSyncState,
+} from './calendar-event.repository';
+import { syncRecords } from './sync-records';
+
+const BATCH_SIZE = 25;
 
 export type CalendarSyncService = ReturnType<typeof createCalendarSyncService>;
 
-export function createCalendarSyncService(_context: ServiceContext) {
-  return {};
+export function createCalendarSyncService(
+  context: ServiceContext & { entitlementService: EntitlementService },
+) {
+  const { database, entitlementService } = context;
+  const { calendar } = context.platform;
+  const store = createStore(() => ({ hasFailed: false }));
+  // One batch is one task, so that turning sync off does not wait for a long first sync.
+  const enqueue = createTaskQueue();
+
+  const hasPermission = async () => (await calendar.getPermission()) === 'granted';
+
+  const stopSync = (state: Exclude<CalendarSyncState, 'on'>) =>
+    database.runTransaction(async (transaction) => {
+      await calendarSyncSetting.write(transaction, state);
+      await deleteAllRecords(transaction);
+    });
+
+  /** Resolves false when the system refuses the calendar. */
+  async function rebuildCalendar(): Promise<boolean> {
+    // The ids go first: after an interruption the calendar is still missing, and this runs again.
+    await database.runTransaction(async (transaction) => {
+      await calendarSyncSetting.write(transaction, 'on');
+      await resetAllRecords(transaction);
+    });
+    // With iCloud Calendar on, iOS can also accept a local calendar and then hide it.
+    const isCreated = await calendar.createCalendar().then(
+      () => calendar.hasCalendar(),
+      () => false,
+    );
+    if (!isCreated) await stopSync('refused');
+    return isCreated;
+  }
+
+  /** Resolves true when more changes may be waiting. */
+  async function syncNextBatch(): Promise<boolean> {
+    if ((await calendarSyncSetting.read(database)) !== 'on') return false;
+    if (!(await hasPermission())) {
+      await stopSync('denied');
+      return false;
+    }
+    if (!(await entitlementService.isPro())) return false;
+    // The calendar is missing after a restore or when the user deleted it, so every id is stale.
+    if (!(await calendar.hasCalendar())) return rebuildCalendar();
+
+    const records = await listChangedRecords(database, BATCH_SIZE);
+    if (records.length > 0) await syncRecords(context, records);
+    return records.length === BATCH_SIZE;
+  }
+
+  async function syncAllBatches() {
+    try {
+      let hasMoreChanges = true;
+      while (hasMoreChanges) hasMoreChanges = await enqueue(syncNextBatch);
+      store.setState({ hasFailed: false });
+    } catch {
+      store.setState({ hasFailed: true });
+    }
+  }
+
+  return {
+    /** `hasFailed` is the outcome of the latest `syncEvents`. */
+    store,
+
+    getStatus: async () => ({
+      state: await calendarSyncSetting.read(database),
+      pendingCount: await countChangedRecords(database),
+    }),
+
+    /** Applies the recorded changes. It never prompts or rejects; what fails stays recorded. */
+    syncEvents: coalesceRuns(syncAllBatches),
+
+    /** Asks for permission and creates the calendar. `syncEvents` then fills it. */
+    async enableSync(): Promise<void> {
+      await entitlementService.requirePro();
+      const permission = await calendar.requestPermission();
+      await enqueue(async () => {
+        if (permission !== 'granted') return stopSync('denied');
+        // An earlier install, or a sync that lost its permission, can have left events behind.
+        await calendar.deleteCalendar();
+        await rebuildCalendar();
+      });
+    },
+
+    /** Removes the events. It needs no PRO, so that a lapsed subscriber can do it too. */
+    disableSync: () =>
+      enqueue(async () => {
+        if (await hasPermission()) await calendar.deleteCalendar();
+        await stopSync('off');
+      }),
+  };
 }
