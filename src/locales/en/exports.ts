@@ -34,7 +34,8 @@ export const exportsText = {
     createdWith: 'Created with Faldone on {{date}}.',
     quantity: 'Qty',
     payment: 'Payment',
-    signature: 'Signature',
+    rejected: 'An SdI receipt reports this invoice as rejected or refused.',
+    unsignedNote: 'The file is not signed.',
     checks: 'Checks',
     fileHash: 'SHA-256 of the file',
   },
@@ -73,13 +74,14 @@ export const exportsText = {
       noRate: 'No rate stated',
       splitPayment: 'Split payment',
       documentTotal: 'Total of the documents',
-      rejected_one: 'The totals include {{count}} invoice that the SdI rejected. The CSV marks it.',
+      rejected_one:
+        'The totals include {{count}} invoice reported by the SdI as rejected or refused. The CSV marks it.',
       rejected_other:
-        'The totals include {{count}} invoices that the SdI rejected. The CSV marks them.',
+        'The totals include {{count}} invoices reported by the SdI as rejected or refused. The CSV marks them.',
       invoiceCount: 'Invoices',
       note: 'Invoices are selected by their date, and credit notes are subtracted. Self-invoices and each currency are totalled separately.',
     },
-    rejected: 'Rejected',
+    rejected: 'Rejected or refused',
     columns: {
       group: 'Direction',
       documentType: 'Type',

@@ -41,7 +41,8 @@ export const exportsText: typeof english = {
     createdWith: 'Creato con Faldone in data {{date}}.',
     quantity: 'Q.tà',
     payment: 'Pagamento',
-    signature: 'Firma',
+    rejected: 'Secondo una ricevuta dello SdI, questa fattura è stata scartata o rifiutata.',
+    unsignedNote: 'Il file non è firmato.',
     checks: 'Controlli',
     fileHash: 'SHA-256 del file',
   },
@@ -81,12 +82,14 @@ export const exportsText: typeof english = {
       noRate: 'Aliquota non indicata',
       splitPayment: 'Scissione dei pagamenti',
       documentTotal: 'Totale dei documenti',
-      rejected_one: 'I totali includono {{count}} fattura scartata dallo SdI, indicata nel CSV.',
-      rejected_other: 'I totali includono {{count}} fatture scartate dallo SdI, indicate nel CSV.',
+      rejected_one:
+        'I totali includono {{count}} fattura scartata dallo SdI o rifiutata, indicata nel CSV.',
+      rejected_other:
+        'I totali includono {{count}} fatture scartate dallo SdI o rifiutate, indicate nel CSV.',
       invoiceCount: 'Fatture',
       note: 'Le fatture sono selezionate in base alla data del documento e le note di credito sono sottratte. Le autofatture e ogni valuta hanno totali separati.',
     },
-    rejected: 'Scartata',
+    rejected: 'Scartata o rifiutata',
     columns: {
       group: 'Direzione',
       documentType: 'Tipo',

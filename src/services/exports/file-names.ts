@@ -6,8 +6,8 @@ const FALLBACK_STEM = 'file';
 const EXTENSION = /(\.[a-z\d]{1,8})?(\.p7m){0,3}$/i;
 const RESERVED_CHARACTERS = /[<>:"/\\|?*]/g;
 // Control characters, the marks that hide or reverse text, and unpaired surrogates.
-const INVISIBLE_CHARACTERS =
-  /[^ -~\u00A0-\u{10FFFF}]|[\u200B-\u200F\u2028-\u202E\u2066-\u2069\uFEFF\uD800-\uDFFF]/gu;
+const INVISIBLE_CHARACTER =
+  /^([^ -~\u00A0-\uFFFF]|[\u200B-\u200F\u2028-\u202E\u2066-\u2069\uFEFF\uD800-\uDFFF])$/;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d) *(\.|$)/i;
 
 function splitFileName(fileName: string) {
@@ -31,9 +31,10 @@ export function truncateToBytes(text: string, maxByteCount: number): string {
 
 /** Returns one path segment that is valid on iOS, Android, Windows and macOS. */
 export function toSafeFileName(fileName: string): string {
-  const { stem, extension } = splitFileName(
-    fileName.normalize('NFC').replace(INVISIBLE_CHARACTERS, ' ').replace(RESERVED_CHARACTERS, '-'),
-  );
+  const visibleName = Array.from(fileName.normalize('NFC'), (character) =>
+    INVISIBLE_CHARACTER.test(character) ? ' ' : character,
+  ).join('');
+  const { stem, extension } = splitFileName(visibleName.replace(RESERVED_CHARACTERS, '-'));
   const shortStem = truncateToBytes(stem.replace(/^[\s.]+/, ''), MAX_STEM_BYTES);
   const safeStem = shortStem.replace(/[\s.]+$/, '') || FALLBACK_STEM;
   return (WINDOWS_DEVICE_NAME.test(safeStem) ? '_' : '') + safeStem + extension;

@@ -12,6 +12,9 @@ import { createPathAllocator, toSafeFileName } from './file-names';
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
 const FORMAT_VERSION = 20;
 const UTF8_NAME_FLAG = 0x0800;
+/** Info-ZIP garbles the names of an entry that claims to come from MS-DOS, despite that flag. */
+const MADE_BY_UNIX = 0x0300;
+const REGULAR_FILE_ATTRIBUTES = 0o100644 << 16;
 const DOS_EPOCH_YEAR = 1980;
 
 const MAX_ENTRY_COUNT = 0xfffe;
@@ -71,11 +74,11 @@ export function createZipWriter(appendBytes: AppendBytes, modifiedAt: Date) {
       const localFields = [...encodeUint32(LOCAL_HEADER_SIGNATURE), ...sharedFields];
       const centralFields = [
         ...encodeUint32(CENTRAL_HEADER.signature),
-        ...encodeUint16(FORMAT_VERSION),
+        ...encodeUint16(MADE_BY_UNIX | FORMAT_VERSION),
         ...sharedFields,
-        // The comment length, the disk number, and the internal and external attributes.
+        // The comment length, the disk number, and the internal attributes.
         ...[0, 0, 0].flatMap(encodeUint16),
-        ...[0, offset].flatMap(encodeUint32),
+        ...[REGULAR_FILE_ATTRIBUTES, offset].flatMap(encodeUint32),
       ];
       await appendBytes(concatBytes([Uint8Array.from(localFields), name]));
       await forEachChunk(bytes, appendBytes);

@@ -8,7 +8,7 @@ export const BYTE_ORDER_MARK = '\uFEFF';
 
 export type CsvCell = string | { cents: number } | { date: IsoDate } | null;
 
-const WHITESPACE_AND_CONTROLS = /[^!-~\u00A1-\u{10FFFF}]+|\s+/gu;
+const WHITESPACE_AND_CONTROLS = /[^!-~\u00A1-\uFFFF]+|\s+/g;
 // A spreadsheet with other regional settings starts a new cell at a comma, even inside our quotes.
 const FORMULA_START = /(^|[,;])(?=[\s"]*[=+\-@＝＋－＠])/g;
 const NUMBER_OR_DATE = /^\d[\d\s.,:/%e+-]*$/i;

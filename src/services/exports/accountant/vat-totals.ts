@@ -38,7 +38,7 @@ export function createVatTotals() {
           // `22` and `22.00` are one rate, and a nature always stands for a rate of zero.
           vatRate: row.vatNature || row.vatRate === null ? null : String(Number(row.vatRate)),
           vatNature: row.vatNature,
-          isSplitPayment: row.chargeability === SPLIT_PAYMENT_CODE,
+          isSplitPayment: row.chargeability === SPLIT_PAYMENT_CODE && row.vatNature === null,
         };
         const key = JSON.stringify(identity);
         const total = totalByKey.get(key) ?? { ...identity, taxableCents: 0, vatCents: 0 };

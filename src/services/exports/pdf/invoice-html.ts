@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@/lib/scheduling';
 import type { SignatureReport } from '@/parsers/cades/cades.types';
 import type { InvoiceLine } from '@/parsers/fatturapa/fatturapa.types';
 
@@ -9,17 +10,18 @@ import {
   type PartyView,
 } from '../../invoices/invoice-view';
 import type { InvoiceDetail } from '../../invoices/invoice.types';
+import { findActiveRejection } from '../../invoices/sdi-rejection';
 import { joinTexts } from '../../invoices/view-text';
 import { buildSignatureView } from '../../signatures/signature-view';
 import type { TemplateContext } from '../export.types';
-import { html } from './html';
+import { html, type Html } from './html';
 import {
   renderNote,
   renderNotice,
   renderPage,
+  renderRow,
   renderSection,
   renderTable,
-  renderTotals,
   renderVatTable,
   type Column,
 } from './page-parts';
@@ -38,42 +40,74 @@ function renderParty({ label, name, details }: PartyView) {
 }
 
 /** Omits a column that is empty on every line, as on a simplified invoice. */
-function renderLines(lines: readonly LineView[], { t }: TemplateContext) {
-  const optionalColumns: Column<LineView>[] = [
-    { heading: t('exports.pdf.quantity'), renderCell: (line) => line.quantity },
-    { heading: t('invoice.fields.unitPrice'), renderCell: (line) => line.unitPrice },
-    { heading: t('invoice.totals.vat'), layout: 'wrapping', renderCell: (line) => line.vat },
+async function renderLines(
+  lines: readonly InvoiceLine[],
+  currency: string,
+  { t, formatters }: TemplateContext,
+) {
+  if (lines.length === 0) return null;
+  const columns: (Column<LineView> & { isUsed?: boolean })[] = [
+    {
+      heading: t('invoice.fields.description'),
+      renderCell: (line) => [
+        html`<span class="text">${line.description}</span>`,
+        renderNote(line.adjustments),
+      ],
+    },
+    {
+      heading: t('exports.pdf.quantity'),
+      renderCell: (line) => line.quantity,
+      isUsed: lines.some(({ quantity, unit }) => quantity ?? unit),
+    },
+    {
+      heading: t('invoice.fields.unitPrice'),
+      renderCell: (line) => line.unitPrice,
+      isUsed: lines.some(({ unitPrice }) => unitPrice),
+    },
+    { heading: t('invoice.totals.vat'), renderCell: (line) => line.vat },
+    { heading: t('invoice.fields.amount'), renderCell: (line) => line.total },
   ];
-  return renderTable<LineView>(
-    [
-      {
-        heading: t('invoice.fields.description'),
-        layout: 'primary',
-        renderCell: (line) => [
-          html`<span class="text">${line.description}</span>`,
-          renderNote(line.adjustments),
-        ],
-      },
-      ...optionalColumns.filter(({ renderCell }) => lines.some(renderCell)),
-      { heading: t('invoice.fields.amount'), renderCell: (line) => line.total },
-    ],
-    lines,
+  const usedColumns = columns.filter(({ isUsed = true }) => isUsed);
+  const yieldWhenDue = createTimeSlicer();
+  const rows: Html[] = [];
+  for (const line of lines) {
+    // The column has room for a rate or a nature code; the VAT summary spells the code out.
+    const vat =
+      line.vatNature ?? (line.vatRate === null ? '' : formatters.formatPercentage(line.vatRate));
+    rows.push(renderRow(usedColumns, { ...buildLineView(line, currency, t, formatters), vat }));
+    await yieldWhenDue();
+  }
+  return html`<section>${renderTable(usedColumns, rows)}</section>`;
+}
+
+function renderTotals({ totals }: InvoiceView) {
+  const rows = totals.map(
+    ({ label, note, value, isEmphasized }) =>
+      html`<tr class="${isEmphasized && 'emphasized'}">
+        <td>${label}${renderNote(note)}</td>
+        <td>${value}</td>
+      </tr>`,
   );
+  return html`<div class="panel">
+    <table class="figures">
+      ${rows}
+    </table>
+  </div>`;
 }
 
 function renderPayment({ payment, ibanWarnings }: InvoiceView, { t }: TemplateContext) {
   if (payment.terms.length === 0) return null;
+  const columns: Column<(typeof payment.terms)[number]>[] = [
+    {
+      heading: t('exports.pdf.payment'),
+      renderCell: (term) => [term.method, renderNote(term.note)],
+    },
+    { heading: t('invoice.fields.dueDate'), renderCell: (term) => term.dueDate },
+    { heading: t('invoice.fields.amount'), renderCell: (term) => term.amount },
+  ];
   const terms = renderTable(
-    [
-      {
-        heading: t('exports.pdf.payment'),
-        layout: 'primary',
-        renderCell: (term) => [term.method, renderNote(term.note)],
-      },
-      { heading: t('invoice.fields.dueDate'), renderCell: (term) => term.dueDate },
-      { heading: t('invoice.fields.amount'), renderCell: (term) => term.amount },
-    ],
-    payment.terms,
+    columns,
+    payment.terms.map((term) => renderRow(columns, term)),
   );
   const accounts = payment.accounts.map(
     ({ formattedIban, details }) =>
@@ -90,25 +124,21 @@ function renderPayment({ payment, ibanWarnings }: InvoiceView, { t }: TemplateCo
 }
 
 function renderSignature(layers: readonly SignatureReport[], { t, formatters }: TemplateContext) {
-  if (layers.length === 0) {
-    return html`<p class="secondary">${t('common.signatureStatus.none')}</p>`;
-  }
-  const { status, statusLabel, summary, signedBy } = buildSignatureView(layers, t, formatters);
-  return html`<p>
-    <span class="status ${status}">${statusLabel}</span> · ${joinTexts([signedBy, summary])}
-  </p>`;
+  if (layers.length === 0) return null;
+  const { status, summary, signedBy } = buildSignatureView(layers, t, formatters);
+  const statusText = t(`signature.badge.${status}`);
+  return html`<section>
+    <span class="status ${status}">${statusText}</span> · ${joinTexts([signedBy, summary])}
+  </section>`;
 }
 
 /** Returns the courtesy copy of an invoice, from the same view data as its screen. */
-export function buildInvoiceHtml(
+export async function buildInvoiceHtml(
   { detail, lines, signatureLayers }: InvoiceSource,
   context: TemplateContext,
-): string {
+): Promise<string> {
   const { t, formatters } = context;
   const view = buildInvoiceView(detail, t, formatters);
-  const lineViews = lines.map((line) =>
-    buildLineView(line, detail.content.currency, t, formatters),
-  );
   const warnings = view.warnings
     .filter(({ type }) => type !== 'conflicting-copy')
     .map(({ title, message }) => renderNotice('warning', message, title));
@@ -121,10 +151,11 @@ export function buildInvoiceHtml(
   );
 
   const body = html`
+    ${findActiveRejection(detail.sdiHistory) && renderNotice('invalid', t('exports.pdf.rejected'))}
     <div class="columns">${renderParty(view.supplier)}${renderParty(view.customer)}</div>
     ${renderSection(t('invoice.references'), references)}
     ${renderSection(t('invoice.notes'), notes)}
-    ${lines.length > 0 && html`<section>${renderLines(lineViews, context)}</section>`}
+    ${await renderLines(lines, detail.content.currency, context)}
     <div class="columns">
       <div>
         ${
@@ -132,20 +163,26 @@ export function buildInvoiceHtml(
           renderVatTable(t('invoice.vatSummary'), view.vatSummary, context)
         }
       </div>
-      ${renderTotals(view.totals)}
+      ${renderTotals(view)}
     </div>
     ${warnings} ${renderPayment(view, context)}
     ${renderSection(t('invoice.attachments'), attachments)}
-    ${renderSection(t('exports.pdf.signature'), [renderSignature(signatureLayers, context)])}
+    ${renderSignature(signatureLayers, context)}
   `;
   return renderPage(
     {
-      overline: joinTexts([view.documentType, t('exports.pdf.courtesyCopy')]),
-      title: view.number,
-      subtitle: view.date,
+      overline: t('exports.pdf.courtesyCopy'),
+      title: view.documentType,
+      subtitle: joinTexts([view.number, view.date]),
       figure: view.totals.at(-1),
       body,
-      note: t('exports.pdf.courtesyNote', { fileName: detail.document.fileName }),
+      note: joinTexts(
+        [
+          t('exports.pdf.courtesyNote', { fileName: detail.document.fileName }),
+          signatureLayers.length === 0 && t('exports.pdf.unsignedNote'),
+        ],
+        ' ',
+      ),
     },
     context,
   );

@@ -1,6 +1,7 @@
 import type { SignerStatus } from '@/parsers/cades/cades.types';
 
 import type { AmountRow } from '../../invoices/amounts-view';
+import { joinTexts } from '../../invoices/view-text';
 import type { TemplateContext } from '../export.types';
 import { html, type Html, type HtmlValue } from './html';
 import { PAGE_STYLES } from './page-styles';
@@ -28,7 +29,7 @@ export function renderPage(page: Page, { language, t, formatters, today }: Templ
           content="default-src 'none'; style-src 'unsafe-inline'"
         />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${page.title}</title>
+        <title>${joinTexts([page.title, page.subtitle])}</title>
         ${PAGE_STYLES}
       </head>
       <body>
@@ -36,7 +37,7 @@ export function renderPage(page: Page, { language, t, formatters, today }: Templ
           <div>
             <p class="overline">${page.overline}</p>
             <h1>${page.title}</h1>
-            <p class="secondary">${page.subtitle}</p>
+            <p class="subtitle">${page.subtitle}</p>
           </div>
           ${
             page.figure &&
@@ -91,65 +92,44 @@ export function renderFields(fields: readonly { label: string; value: string }[]
 
 export interface Column<Row> {
   heading: string;
-  /** `primary` takes the free width, `wrapping` only what it needs. The default is `numeric`. */
-  layout?: 'primary' | 'wrapping';
   renderCell: (row: Row) => HtmlValue;
 }
 
-export function renderTable<Row>(columns: readonly Column<Row>[], rows: readonly Row[]) {
-  const headings = columns.map(
-    ({ heading, layout = 'numeric' }) => html`<th class="${layout}">${heading}</th>`,
-  );
-  const renderCells = (row: Row) =>
-    columns.map(
-      ({ renderCell, layout = 'numeric' }) => html`<td class="${layout}">${renderCell(row)}</td>`,
-    );
-  return html`<table>
+/** The first column takes the free width, and the others are right-aligned. */
+export function renderRow<Row>(columns: readonly Column<Row>[], row: Row, isEmphasized = false) {
+  const cells = columns.map(({ renderCell }) => html`<td>${renderCell(row)}</td>`);
+  return html`<tr class="${isEmphasized && 'emphasized'}">
+    ${cells}
+  </tr>`;
+}
+
+/** `rows` come from `renderRow` with the same columns. */
+export function renderTable(columns: readonly { heading: string }[], rows: Html[]) {
+  return html`<table class="figures">
     <thead>
       <tr>
-        ${headings}
+        ${columns.map(({ heading }) => html`<th>${heading}</th>`)}
       </tr>
     </thead>
     <tbody>
-      ${rows.map(
-        (row) =>
-          html`<tr>
-            ${renderCells(row)}
-          </tr>`,
-      )}
+      ${rows}
     </tbody>
   </table>`;
 }
 
-interface VatRow {
-  label: string;
-  note?: string;
+interface VatRow extends Omit<AmountRow, 'value'> {
   taxable: string;
   vat: string;
 }
 
 export function renderVatTable(heading: string, rows: readonly VatRow[], { t }: TemplateContext) {
-  return renderTable<VatRow>(
-    [
-      { heading, layout: 'primary', renderCell: (row) => [row.label, renderNote(row.note)] },
-      { heading: t('invoice.totals.taxable'), renderCell: (row) => row.taxable },
-      { heading: t('invoice.totals.vat'), renderCell: (row) => row.vat },
-    ],
-    rows,
+  const columns: Column<VatRow>[] = [
+    { heading, renderCell: (row) => [row.label, renderNote(row.note)] },
+    { heading: t('invoice.totals.taxable'), renderCell: (row) => row.taxable },
+    { heading: t('invoice.totals.vat'), renderCell: (row) => row.vat },
+  ];
+  return renderTable(
+    columns,
+    rows.map((row) => renderRow(columns, row, row.isEmphasized)),
   );
-}
-
-export function renderTotals(totals: readonly AmountRow[]) {
-  const rows = totals.map(
-    ({ label, note, value, isEmphasized }) =>
-      html`<tr class="${isEmphasized && 'emphasized'}">
-        <td class="primary">${label}${renderNote(note)}</td>
-        <td class="numeric">${value}</td>
-      </tr>`,
-  );
-  return html`<div class="panel">
-    <table>
-      ${rows}
-    </table>
-  </div>`;
 }

@@ -41,16 +41,16 @@ footer { padding-top: 8pt; border-top: 0.5pt solid ${colors.border}; font-size: 
 footer, .secondary { color: ${colors.textSecondary}; }
 tr, footer, .columns, .notice, .unbroken { break-inside: avoid; }
 .columns { display: flex; gap: 24pt; align-items: flex-start; }
-.columns > * { flex: 1; min-width: 0; margin-top: 0; }
+.columns > * { flex: 1; margin-top: 0; }
 table { width: 100%; border-collapse: collapse; }
+p + table { margin-top: 4pt; }
 thead { display: table-header-group; }
 th, td { padding: 5pt 0 5pt 12pt; text-align: left; vertical-align: top; }
 th:first-child, td:first-child { padding-left: 0; }
 th { border-bottom: 0.75pt solid ${colors.text}; white-space: nowrap; }
 td { border-bottom: 0.5pt solid ${colors.border}; }
-.primary { width: 100%; }
-.numeric { text-align: right; white-space: nowrap; }
-.wrapping { min-width: 70pt; overflow-wrap: break-word; }
+.figures tr > :first-child { width: 100%; min-width: 70pt; white-space: normal; }
+.figures tr > * + *, .numeric { text-align: right; white-space: nowrap; }
 .emphasized td { font-weight: 800; font-size: 11pt; }
 .fields td:first-child { width: 28%; color: ${colors.textSecondary}; }
 .note { font-size: 8pt; font-weight: 400; color: ${colors.textSecondary}; }
@@ -58,7 +58,8 @@ td { border-bottom: 0.5pt solid ${colors.border}; }
 .panel { padding: 6pt 12pt; border-radius: 8pt; background: ${colors.background}; }
 .panel tr:last-child td { border-bottom: 0; }
 .notice { margin-top: 10pt; padding: 8pt 12pt; border-radius: 8pt; }
-.account, .compact { margin-top: 8pt; }
+.subtitle { font-size: 11.5pt; }
+.account { margin-top: 8pt; }
 .status { font-weight: 700; white-space: nowrap; }
 .valid { color: ${colors.success}; }
 .invalid { color: ${colors.danger}; }

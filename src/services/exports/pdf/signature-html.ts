@@ -12,11 +12,11 @@ function renderChecks(checks: readonly CheckView[]) {
   const rows = checks.map(
     ({ status, resultLabel, title, detail }) =>
       html`<tr>
-        <td class="primary"><strong>${title}</strong>${renderNote(detail)}</td>
-        <td class="numeric status ${status}">${resultLabel}</td>
+        <td><strong>${title}</strong>${renderNote(detail)}</td>
+        <td class="status ${status}">${resultLabel}</td>
       </tr>`,
   );
-  return html`<table>
+  return html`<table class="figures">
     ${rows}
   </table>`;
 }

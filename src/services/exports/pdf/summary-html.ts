@@ -7,7 +7,7 @@ import { countInvoices, formatInvoiceCount, formatPeriodDates } from '../account
 import type { VatTotal } from '../accountant/vat-totals';
 import type { TemplateContext } from '../export.types';
 import { html } from './html';
-import { renderNotice, renderPage, renderTotals, renderVatTable } from './page-parts';
+import { renderNotice, renderPage, renderVatTable } from './page-parts';
 
 interface SummarySource {
   period: Period;
@@ -33,30 +33,23 @@ function renderGroup(
       taxable: formatAmount(row.taxableCents),
       vat: formatAmount(row.vatCents),
     }));
-  const withholdingRow = {
-    label: t('invoice.totals.withholding'),
-    value: formatAmount(withholdingCents),
+  const sumRow = {
+    label: t('invoice.totals.total'),
+    taxable: formatAmount(totals.taxableCents),
+    vat: formatAmount(totals.vatCents),
+    isEmphasized: true,
   };
-  const totalRows = [
-    { label: t('invoice.totals.taxable'), value: formatAmount(totals.taxableCents) },
-    { label: t('invoice.totals.vat'), value: formatAmount(totals.vatCents) },
-    {
-      label: t('exports.accountant.summary.documentTotal'),
-      value: formatAmount(totals.totalCents),
-      isEmphasized: true,
-    },
-    ...(withholdingCents === 0 ? [] : [withholdingRow]),
+  const facts = [
+    formatInvoiceCount(invoiceCount, t, formatters),
+    `${t('exports.accountant.summary.documentTotal')} ${formatAmount(totals.totalCents)}`,
+    withholdingCents !== 0 &&
+      `${t('invoice.totals.withholding')} ${formatAmount(withholdingCents)}`,
   ];
 
   return html`<section class="unbroken">
-    <h3>${t(`exports.accountant.groups.${group}`)}</h3>
-    <p class="secondary">
-      ${joinTexts([formatInvoiceCount(invoiceCount, t, formatters), currency])}
-    </p>
-    <div class="columns compact">
-      <div>${renderVatTable(t('exports.accountant.summary.rate'), vatRows, context)}</div>
-      ${renderTotals(totalRows)}
-    </div>
+    <h3>${joinTexts([t(`exports.accountant.groups.${group}`), currency])}</h3>
+    <p>${joinTexts(facts)}</p>
+    ${renderVatTable(t('exports.accountant.summary.rate'), [...vatRows, sumRow], context)}
   </section>`;
 }
 
