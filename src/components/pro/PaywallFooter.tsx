@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PurchaseNotice, usePaywall } from '@/hooks/pro/usePaywall';
+import type { PaywallNotice, usePaywall } from '@/hooks/pro/usePaywall';
 
 import { Banner } from '../ui/Banner';
 import { BottomActionBar } from '../ui/BottomActionBar';
@@ -9,7 +9,9 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import type { StatusTone } from '../ui/tones';
 
-const NOTICE_TONES: Record<PurchaseNotice, StatusTone> = {
+const NOTICE_TONES: Record<PaywallNotice, StatusTone> = {
+  slow: 'warning',
+  unreachable: 'warning',
   failed: 'danger',
   pending: 'info',
   unconfirmed: 'info',

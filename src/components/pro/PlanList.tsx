@@ -4,12 +4,9 @@ import { View } from 'react-native';
 import type { ProductsState } from '@/hooks/pro/useProducts';
 import type { PlanId, Product } from '@/platform/billing';
 
-import { Banner } from '../ui/Banner';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { PlanOption } from './PlanOption';
-
-const STATUS_ICONS = { slow: 'time-outline', unreachable: 'cloud-offline-outline' } as const;
 
 interface PlanListProps {
   state: ProductsState;
@@ -17,21 +14,10 @@ interface PlanListProps {
   onSelect: (planId: PlanId) => void;
 }
 
-/** The plans and their renewal terms, or why the store has not sent them. */
 export function PlanList({ state, selectedProduct, onSelect }: PlanListProps) {
   const { t } = useTranslation();
 
-  if (state.status === 'slow' || state.status === 'unreachable') {
-    return (
-      <Banner
-        tone="warning"
-        icon={STATUS_ICONS[state.status]}
-        title={t(`pro.notices.${state.status}.title`)}
-        message={t(`pro.notices.${state.status}.message`)}
-      />
-    );
-  }
-  if (state.status !== 'ready' || !selectedProduct) {
+  if (state.status === 'loading') {
     return (
       <Skeleton>
         <SkeletonBlock className="h-[68px] rounded-card" />
@@ -39,6 +25,8 @@ export function PlanList({ state, selectedProduct, onSelect }: PlanListProps) {
       </Skeleton>
     );
   }
+
+  if (state.status !== 'ready') return null;
 
   const products = [...state.products].sort((a, b) => b.priceCents - a.priceCents);
 
@@ -49,7 +37,7 @@ export function PlanList({ state, selectedProduct, onSelect }: PlanListProps) {
           <PlanOption
             key={product.planId}
             product={product}
-            isSelected={product.planId === selectedProduct.planId}
+            isSelected={product.planId === selectedProduct?.planId}
             onPress={() => onSelect(product.planId)}
           />
         ))}

@@ -12,8 +12,13 @@ import { useProducts } from './useProducts';
 import { useIsPro, type ProDestination } from './useProGate';
 import { useRestorePurchases, type RestoreResult } from './useRestorePurchases';
 
-export type PurchaseNotice =
-  'failed' | 'pending' | 'unconfirmed' | Exclude<RestoreResult, 'restored'>;
+export type PaywallNotice =
+  | 'slow'
+  | 'unreachable'
+  | 'failed'
+  | 'pending'
+  | 'unconfirmed'
+  | Exclude<RestoreResult, 'restored'>;
 
 export function usePaywall(destination: ProDestination | undefined) {
   const { t } = useTranslation();
@@ -25,7 +30,7 @@ export function usePaywall(destination: ProDestination | undefined) {
   const isFocused = useIsFocused();
   const [wasProOnOpen] = useState(isPro);
   const [planId, setPlanId] = useState<PlanId>('annual');
-  const [notice, setNotice] = useState<PurchaseNotice | null>(null);
+  const [notice, setNotice] = useState<PaywallNotice | null>(null);
 
   const leavePaywall = () => {
     if (destination) navigation.replace(destination);
@@ -53,16 +58,24 @@ export function usePaywall(destination: ProDestination | undefined) {
   const products = productsState.status === 'ready' ? productsState.products : [];
   const selectedProduct = products.find((product) => product.planId === planId) ?? products.at(0);
 
+  const isSubscribed = isPro && wasProOnOpen;
+  const { status } = productsState;
+  const storeNotice = status === 'slow' || status === 'unreachable' ? status : null;
+
   return {
-    isSubscribed: isPro && wasProOnOpen,
+    isSubscribed,
     productsState,
     selectedProduct,
-    notice,
+    notice: isSubscribed ? null : (notice ?? storeNotice),
     isPurchasing: purchase.isPending,
     isRestoring,
     selectPlan: setPlanId,
-    reloadProducts,
     leavePaywall,
+
+    reloadProducts: () => {
+      setNotice(null);
+      reloadProducts();
+    },
 
     purchasePlan: (purchasedPlanId: PlanId) => {
       setNotice(null);

@@ -2,12 +2,12 @@ import type { proText as english } from '../en/pro';
 
 export const proText: typeof english = {
   name: 'Faldone PRO',
-  headline: 'Le fatture si\narchiviano da sole.',
+  headline: 'Le fatture si\narchiviano da\u00a0sole.',
   benefits: {
-    mail: 'Importazione automatica da PEC e IMAP',
-    calendar: 'Scadenze nel calendario del telefono',
-    tags: 'Etichette e azioni su più documenti',
-    accountant: 'Esportazione per il commercialista',
+    mail: 'Import automatico da PEC e IMAP',
+    calendar: 'Scadenze nel tuo calendario',
+    tags: 'Etichette e azioni multiple',
+    accountant: 'Export per il commercialista',
     ads: 'Nessuna pubblicità',
   },
   plans: { annual: 'Annuale', monthly: 'Mensile' },

@@ -36,13 +36,14 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       header={<ScreenHeader onClose={closePaywall} action={restoreButton} />}
       footer={<PaywallFooter paywall={paywall} onClose={closePaywall} />}
     >
-      <PaywallHero />
-      {paywall.isSubscribed ? (
+      {paywall.isSubscribed && (
         <ListGroup>
           <SubscriptionStatusRow title={t('pro.subscription.subscribed')} />
           <ManageSubscriptionRow />
         </ListGroup>
-      ) : (
+      )}
+      <PaywallHero />
+      {!paywall.isSubscribed && (
         <PlanList
           state={paywall.productsState}
           selectedProduct={paywall.selectedProduct}
