@@ -7,6 +7,7 @@ import { PaymentSection } from '../payments/PaymentSection';
 import { PaymentStatusSelector } from '../payments/PaymentStatusSelector';
 import { SignatureRow } from '../signature/SignatureRow';
 import { DocumentTags } from '../tags/DocumentTags';
+import { KeyValueRow } from '../ui/KeyValueRow';
 import { ListGroup } from '../ui/ListGroup';
 import { Text } from '../ui/Text';
 import { InvoiceSummary } from './InvoiceSummary';
@@ -47,6 +48,10 @@ export function InvoiceSections({ invoice, view, onOpenContact }: InvoiceSection
             {view.notes.join('\n')}
           </Text>
         )}
+      </Section>
+      <Section title={t('invoice.document')}>
+        <KeyValueRow label={t('invoice.fields.type')} value={view.documentType} />
+        <KeyValueRow label={t('invoice.fields.number')} value={invoice.content.number} />
       </Section>
       <ReferencesSection references={view.references} />
       <RelatedFiles invoice={invoice} view={view} />

@@ -54,10 +54,12 @@ export function InstalmentRow(props: InstalmentRowProps) {
       <CheckMark isChecked={isPaid} tone="success" />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-          <Text variant="bodyStrong" tone={tone} className="shrink grow">
-            {date}
-          </Text>
-          {dueStatus && <StatusChip {...dueStatus} />}
+          <View className="shrink grow basis-32 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Text variant="bodyStrong" tone={tone} className="shrink">
+              {date}
+            </Text>
+            {dueStatus && <StatusChip {...dueStatus} />}
+          </View>
           <Text variant="bodyStrong" tone={tone} isTabular className="shrink">
             {amount}
           </Text>

@@ -10,6 +10,7 @@ export const invoiceText = {
   openContact: 'Open the contact',
   pdf: 'PDF',
   notes: 'Notes',
+  document: 'Document',
   references: 'References',
   referenceDate: '{{number}} of {{date}}',
   referenceType: {

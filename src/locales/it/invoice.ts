@@ -12,6 +12,7 @@ export const invoiceText: typeof english = {
   openContact: 'Apri il contatto',
   pdf: 'PDF',
   notes: 'Causale',
+  document: 'Documento',
   references: 'Riferimenti',
   referenceDate: '{{number}} del {{date}}',
   referenceType: {

@@ -15,7 +15,7 @@ const toSingleLine = (text: string) => text.replace(/[\s\u0085]+/g, ' ').trim();
 
 function truncateToBytes(text: string, maxByteCount: number): string {
   const encoder = new TextEncoder();
-  const characters = [...text];
+  const characters = Array.from(text);
   while (encoder.encode(characters.join('')).length > maxByteCount) characters.pop();
   return characters.join('');
 }
