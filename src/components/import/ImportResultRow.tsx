@@ -90,7 +90,7 @@ export function ImportResultRow({ row, onToggle, onOpen }: ImportResultRowProps)
             variant="bodyStrong"
             numberOfLines={isLargeText ? undefined : 1}
             ellipsizeMode="middle"
-            className="flex-1"
+            className="min-w-0 flex-1"
           >
             {fileName}
           </Text>

@@ -39,7 +39,7 @@ export function KeyValueRow({ label, value, onCopy }: KeyValueRowProps) {
         <Text tone="secondary" className="shrink">
           {label}
         </Text>
-        <Text variant="bodyStrong" className="shrink" selectable>
+        <Text variant="bodyStrong" className="min-w-0 shrink" selectable>
           {value}
         </Text>
       </View>
