@@ -8,6 +8,8 @@ import type { PreferenceService } from './preferences/preference.service';
 export interface ServiceContext {
   platform: Platform;
   preferenceService: PreferenceService;
+  /** Differs after a restore, even of a backup made on this device. */
+  archiveId: string;
   database: Database;
   originalService: OriginalService;
 }

@@ -39,7 +39,7 @@ export function CalendarSyncRow() {
       label: t('common.openSystemSettings'),
       onPress: () => void device.openSystemSettings(),
     },
-    refused: { label: t('common.close'), onPress: () => sync.setEnabled(false) },
+    refused: undefined,
     failed: { label: t('common.tryAgain'), onPress: sync.retrySync },
   };
   const stopReason = state === 'denied' || state === 'refused' ? state : null;
@@ -60,6 +60,7 @@ export function CalendarSyncRow() {
             tone="warning"
             message={t(`calendarSync.problems.${problem}`)}
             action={actions[problem]}
+            onDismiss={isEnabled ? undefined : () => sync.setEnabled(false)}
           />
         </View>
       )}

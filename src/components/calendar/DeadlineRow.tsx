@@ -26,6 +26,7 @@ export function DeadlineRow({ deadline, today, onOpen, onDoneChange }: DeadlineR
   const { displayTitle, date, isDone, isReceivable } = deadline;
   const tone = isDone ? 'secondary' : 'default';
   const description = joinTexts([isDone && t('calendar.states.done'), view.description]);
+  const details = joinTexts([description, view.partialPayment], '\n');
   const delay = !isDone && date < today ? getDueStatus(date, today, t)?.label : undefined;
   const direction = !isDone && view.amount ? view.direction : '';
 
@@ -42,7 +43,7 @@ export function DeadlineRow({ deadline, today, onOpen, onDoneChange }: DeadlineR
       )}
       <Touchable
         accessibilityLabel={joinTexts(
-          [displayTitle, view.amount, direction, description, delay],
+          [displayTitle, view.amount, direction, description, view.partialPayment, delay],
           ', ',
         )}
         className="min-h-button flex-1 flex-row flex-wrap content-center items-center gap-x-3 gap-y-0.5 py-3 pr-4"
@@ -52,9 +53,9 @@ export function DeadlineRow({ deadline, today, onOpen, onDoneChange }: DeadlineR
           <Text variant="bodyStrong" tone={tone} numberOfLines={2}>
             {displayTitle}
           </Text>
-          {!!description && (
+          {!!details && (
             <Text variant="caption" tone="secondary">
-              {description}
+              {details}
             </Text>
           )}
           {!!delay && (

@@ -5,6 +5,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
 import type { Deadline } from '@/services/deadlines/deadline.types';
+import { joinTexts } from '@/services/invoices/view-text';
 
 import { getDueStatus } from '../payments/due-status';
 import { Amount } from '../ui/Amount';
@@ -32,7 +33,7 @@ export function DeadlineSummary({ deadline }: { deadline: Deadline }) {
       {instalment && view.displayedCents !== null && (
         <SummaryCard overline={isDone ? t('calendar.states.done') : view.direction}>
           <Amount cents={view.displayedCents} currency={deadline.currency} />
-          <Text tone="secondary">{view.description}</Text>
+          <Text tone="secondary">{joinTexts([view.description, view.partialPayment])}</Text>
         </SummaryCard>
       )}
       <ListGroup>

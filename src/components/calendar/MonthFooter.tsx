@@ -34,7 +34,7 @@ export function MonthFooter({ month, today }: { month: CalendarMonth; today: Iso
           <Divider />
           <View accessible className="flex-row flex-wrap justify-between gap-x-3">
             <Text variant="caption" tone="secondary" className="shrink">
-              {t('calendar.toCollectThisMonth')}
+              {t('calendar.monthToCollect')}
             </Text>
             <Text variant="captionStrong" tone="info" isTabular className="shrink">
               {receivableAmount}

@@ -22,10 +22,9 @@ export function buildDeadlineView(deadline: Deadline, t: TFunction, { formatMone
       instalment?.invoiceNumber,
       isNumbered &&
         t('calendar.instalment', { number: instalment.number, count: instalment.count }),
-      amountCents !== null &&
-        paidCents > 0 &&
-        t('calendar.remainderOf', { amount: formatMoney(amountCents, currency) }),
     ]),
+    partialPayment:
+      paidCents > 0 ? t('payments.paidSoFar', { amount: formatMoney(paidCents, currency) }) : '',
     direction: t(deadline.isReceivable ? 'calendar.toCollect' : 'calendar.toPay'),
   };
 }

@@ -5,7 +5,7 @@ import { splitIntoChunks } from '@/lib/arrays';
 import { addCalendarDays, countDaysBetween, toLocalDate, type IsoDate } from '@/lib/dates';
 import type { Formatters } from '@/lib/format';
 import { getPeriod, getPeriodRange } from '@/lib/periods';
-import type { DayCounts, OpenSum } from '@/services/deadlines/deadline.types';
+import type { CalendarMonth, DayCounts, OpenSum } from '@/services/deadlines/deadline.types';
 
 import { getDueStatus } from '../payments/due-status';
 
@@ -46,4 +46,18 @@ export function formatOpenSums(
     .filter((sum) => sum.isReceivable === isReceivable)
     .map(({ openCents, currency }) => formatMoney(openCents, currency))
     .join(' + ');
+}
+
+export function formatMonthPayable(
+  month: CalendarMonth,
+  today: IsoDate,
+  t: TFunction,
+  formatters: Formatters,
+): string {
+  const amount = formatOpenSums(month.openSums, { isReceivable: false }, formatters);
+  const period = month.startDate === getPeriod('month', today).startDate ? 'ThisMonth' : 'InMonth';
+  return t(`calendar.${amount ? 'toPay' : 'nothingToPay'}${period}`, {
+    amount,
+    month: formatters.formatShortMonthYear(month.startDate),
+  });
 }

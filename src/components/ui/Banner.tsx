@@ -1,6 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { STATUS_STYLES, type StatusTone } from './tones';
 import { Touchable } from './Touchable';
@@ -20,9 +22,11 @@ interface BannerProps {
   title?: string;
   message: string;
   action?: LabeledAction;
+  onDismiss?: () => void;
 }
 
-export function Banner({ tone = 'info', icon, title, message, action }: BannerProps) {
+export function Banner({ tone = 'info', icon, title, message, action, onDismiss }: BannerProps) {
+  const { t } = useTranslation();
   const { containerClass, contentTone } = STATUS_STYLES[tone];
 
   return (
@@ -51,6 +55,17 @@ export function Banner({ tone = 'info', icon, title, message, action }: BannerPr
           </Touchable>
         )}
       </View>
+      {onDismiss && (
+        <View className="-my-3 -ml-2.5 -mr-3">
+          <IconButton
+            variant="plain"
+            icon="close"
+            tone={contentTone}
+            accessibilityLabel={t('common.close')}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -8,7 +8,7 @@ export const calendarSyncText = {
   },
   problems: {
     denied:
-      'Sync is off because Faldone has no access to your calendar. Allow full access in the settings, then turn it on again.',
+      'Sync is off because Faldone has no access to your calendar. Turn it on again and allow full access, in the settings if you are not asked.',
     refused:
       'Sync is off because this phone does not allow a calendar that stays on the device, as can happen with iCloud Calendar. Faldone never writes to an online calendar.',
     failed: 'Some events could not be updated. Your deadlines are not affected.',

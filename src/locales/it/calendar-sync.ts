@@ -10,7 +10,7 @@ export const calendarSyncText: typeof english = {
   },
   problems: {
     denied:
-      'La sincronizzazione è disattivata perché Faldone non ha accesso al calendario. Consenti l’accesso completo nelle impostazioni, poi riattivala.',
+      'La sincronizzazione è disattivata perché Faldone non ha accesso al calendario. Riattivala e consenti l’accesso completo, dalle impostazioni se non ti viene chiesto.',
     refused:
       'La sincronizzazione è disattivata perché questo telefono non consente un calendario solo locale, come può accadere con Calendario iCloud. Faldone non scrive mai in un calendario online.',
     failed: 'Alcuni eventi non sono stati aggiornati. Le tue scadenze non sono cambiate.',

@@ -7,7 +7,7 @@ import { AdBanner } from '@/components/ads/AdBanner';
 import { buildAgendaItems } from '@/components/calendar/agenda-items';
 import { AgendaRow } from '@/components/calendar/AgendaRow';
 import { CalendarSettings } from '@/components/calendar/CalendarSettings';
-import { formatOpenSums } from '@/components/calendar/month-view';
+import { formatMonthPayable } from '@/components/calendar/month-view';
 import { MonthCard } from '@/components/calendar/MonthCard';
 import { SettingsButton } from '@/components/navigation/SettingsButton';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
@@ -26,20 +26,19 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function CalendarScreen({ route }: { route: RouteProp<TabParamList, 'Calendar'> }) {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const navigation = useAppNavigation();
   const setDeadlineDone = useSetDeadlineDone();
   const { today, selectedDate, month, agendaQuery, selectDate, shiftMonth, showMore } =
     useCalendarScreen(route.params);
   const agenda = agendaQuery.isError ? undefined : agendaQuery.data;
-  const amount = formatOpenSums(month?.openSums ?? [], { isReceivable: false }, useFormatters());
-  const overline = amount ? t('calendar.toPayThisMonth', { amount }) : t('calendar.nothingToPay');
 
   return (
     <Screen
       isScrollable={false}
       header={
         <ScreenHeader
-          overline={month ? overline : t('common.appName')}
+          overline={month ? formatMonthPayable(month, today, t, formatters) : t('common.appName')}
           title={t('common.tabs.calendar')}
           action={<SettingsButton />}
         />

@@ -8,6 +8,9 @@ export type CalendarSyncState = 'on' | 'off' | 'denied' | 'refused';
 
 export const calendarSyncSetting = defineSetting<CalendarSyncState>('calendarSync', 'off');
 
+/** The archive that the stored event ids were created by. */
+export const eventArchiveIdSetting = defineSetting<string | null>('calendarSyncArchiveId', null);
+
 export interface EventRecord {
   deadlineId: number;
   eventId: string | null;

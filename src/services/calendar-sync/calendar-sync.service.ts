@@ -8,6 +8,7 @@ import {
   calendarSyncSetting,
   countChangedRecords,
   deleteAllRecords,
+  eventArchiveIdSetting,
   listChangedRecords,
   resetAllRecords,
   type CalendarSyncState,
@@ -21,7 +22,7 @@ export type CalendarSyncService = ReturnType<typeof createCalendarSyncService>;
 export function createCalendarSyncService(
   context: ServiceContext & { entitlementService: EntitlementService },
 ) {
-  const { database, entitlementService } = context;
+  const { archiveId, database, entitlementService } = context;
   const { calendar } = context.platform;
   const store = createStore(() => ({ hasFailed: false }));
   // One batch is one task, so that turning sync off does not wait for a long first sync.
@@ -35,11 +36,17 @@ export function createCalendarSyncService(
       await deleteAllRecords(transaction);
     });
 
-  /** Resolves false when the system refuses the calendar. */
+  /** False after a restore, and when the user has deleted the calendar. */
+  const areEventIdsValid = async () =>
+    (await eventArchiveIdSetting.read(database)) === archiveId && (await calendar.hasCalendar());
+
+  /** Starts again from an empty calendar. Resolves false when the system refuses one. */
   async function rebuildCalendar(): Promise<boolean> {
-    // The ids go first: after an interruption the calendar is still missing, and this runs again.
+    // The calendar is created last: an interruption leaves it missing, and this runs again.
+    await calendar.deleteCalendar();
     await database.runTransaction(async (transaction) => {
       await calendarSyncSetting.write(transaction, 'on');
+      await eventArchiveIdSetting.write(transaction, archiveId);
       await resetAllRecords(transaction);
     });
     // With iCloud Calendar on, iOS can also accept a local calendar and then hide it.
@@ -59,8 +66,7 @@ export function createCalendarSyncService(
       return false;
     }
     if (!(await entitlementService.isPro())) return false;
-    // The calendar is missing after a restore or when the user deleted it, so every id is stale.
-    if (!(await calendar.hasCalendar())) return rebuildCalendar();
+    if (!(await areEventIdsValid())) return rebuildCalendar();
 
     const records = await listChangedRecords(database, BATCH_SIZE);
     if (records.length > 0) await syncRecords(context, records);
@@ -93,12 +99,8 @@ export function createCalendarSyncService(
     async enableSync(): Promise<void> {
       await entitlementService.requirePro();
       const permission = await calendar.requestPermission();
-      await enqueue(async () => {
-        if (permission !== 'granted') return stopSync('denied');
-        // An earlier install, or a sync that lost its permission, can have left events behind.
-        await calendar.deleteCalendar();
-        await rebuildCalendar();
-      });
+      if (permission === 'granted') await enqueue(rebuildCalendar);
+      else await enqueue(() => stopSync('denied'));
     },
 
     /** Removes the events. It needs no PRO, so that a lapsed subscriber can do it too. */

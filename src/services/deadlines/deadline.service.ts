@@ -82,6 +82,7 @@ export function createDeadlineService({ database }: ServiceContext) {
     async getMonth(date: IsoDate): Promise<CalendarMonth> {
       const range = getPeriodRange(getPeriod('month', date));
       return {
+        startDate: range.from,
         days: await listDayCounts(database, range),
         openSums: await listOpenSums(database, range),
       };

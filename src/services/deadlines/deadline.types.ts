@@ -50,6 +50,7 @@ export interface OpenSum {
 }
 
 export interface CalendarMonth {
+  startDate: IsoDate;
   days: DayCounts[];
   openSums: OpenSum[];
 }
