@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useOpenMailAccounts } from '@/hooks/mail/useOpenMailAccounts';
 import { useProGate } from '@/hooks/pro/useProGate';
 import { useOwnVatId } from '@/hooks/settings/useOwnVatId';
+import { useTags } from '@/hooks/tags/useTags';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { CalendarSyncRow } from '../calendar/CalendarSyncRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -15,6 +17,8 @@ export function ArchiveSection() {
   const { isPro, openPro } = useProGate();
   const openMailAccounts = useOpenMailAccounts();
   const vatId = useOwnVatId().data;
+  // A former subscriber can still read the tags that they made.
+  const canOpenTags = !!useTags().data?.length || isPro;
   const proRowProps = { isProLocked: !isPro, hasChevron: isPro };
 
   return (
@@ -37,8 +41,9 @@ export function ArchiveSection() {
         <ListRow
           icon="pricetag-outline"
           title={t('tags.title')}
-          onPress={() => openPro('Tags')}
-          {...proRowProps}
+          isProLocked={!canOpenTags}
+          hasChevron={canOpenTags}
+          onPress={() => (canOpenTags ? navigation.navigate('Tags') : openPro('Tags'))}
         />
         <ListRow
           icon="briefcase-outline"
@@ -46,6 +51,7 @@ export function ArchiveSection() {
           onPress={() => openPro('AccountantExport')}
           {...proRowProps}
         />
+        <CalendarSyncRow />
       </ListGroup>
     </>
   );

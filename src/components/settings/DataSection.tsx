@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLastBackupDate } from '@/hooks/backup/useLastBackupDate';
 import { useCache } from '@/hooks/settings/useCache';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -11,8 +12,13 @@ import { SectionHeader } from '../ui/SectionHeader';
 export function DataSection() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatFileSize } = useFormatters();
+  const { formatDate, formatFileSize } = useFormatters();
+  const lastBackupDate = useLastBackupDate();
   const { byteCount, isClearing, clearCache } = useCache();
+  const backupStatus =
+    lastBackupDate === null
+      ? t('settings.noBackup')
+      : lastBackupDate && t('settings.lastBackup', { date: formatDate(lastBackupDate) });
 
   return (
     <>
@@ -21,6 +27,7 @@ export function DataSection() {
         <ListRow
           icon="share-outline"
           title={t('settings.exportBackup')}
+          subtitle={backupStatus}
           hasChevron
           onPress={() => navigation.navigate('ExportBackup')}
         />

@@ -53,7 +53,7 @@ export const privacyText: typeof english = {
       title: 'Solo se lo decidi tu',
       files: {
         title: 'Condivisioni e backup',
-        text: 'Un file va solo dove lo invii. Il backup è cifrato con la tua passphrase; i PDF e le altre esportazioni no.',
+        text: 'Un file va solo dove lo invii. Il backup è cifrato con la password che scegli; i PDF e le altre esportazioni no.',
       },
       otherApps: {
         title: 'Calendario, rubrica e appunti',
