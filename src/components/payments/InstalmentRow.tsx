@@ -54,7 +54,7 @@ export function InstalmentRow(props: InstalmentRowProps) {
       <CheckMark isChecked={isPaid} tone="success" />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-          <View className="shrink grow basis-32 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <View className="shrink grow basis-28 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text variant="bodyStrong" tone={tone} className="shrink">
               {date}
             </Text>
