@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useTextLayout } from '@/hooks/documents/useTextLayout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 import type { DocumentSummary } from '@/services/documents/document.types';
@@ -19,9 +20,6 @@ import {
   getDocumentTypeLabel,
   SIGNATURE_BADGES,
 } from './document-row-view';
-
-/** From this text size on, the amount and the status have a line of their own. */
-const STACKED_FONT_SCALE = 1.35;
 
 interface DocumentRowProps {
   document: DocumentSummary & { highlights?: DocumentHighlights };
@@ -45,7 +43,8 @@ export function DocumentRow({
 }: DocumentRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatShortDate, formatMoney } = useFormatters();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  // With little room, the amount and the status have a line of their own.
+  const { isNarrow: isStacked, isLargeText } = useTextLayout();
   const { highlights, totalCents, currency, date, dueDate, signatureStatus } = document;
 
   const title = isCounterpartyHidden ? document.subtitle : document.title;
@@ -110,9 +109,9 @@ export function DocumentRow({
           />
           {!isStacked && amountText}
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+        <View className="flex-row items-center gap-x-2">
           <View
-            className={`min-h-[22px] shrink grow basis-28 flex-row items-center gap-x-1 ${isStacked ? 'flex-wrap' : ''}`}
+            className={`min-h-[22px] flex-1 flex-row items-center gap-x-1 ${isLargeText ? 'flex-wrap' : ''}`}
           >
             {!!subtitle && (
               <HighlightedText
@@ -132,7 +131,7 @@ export function DocumentRow({
           {!isStacked && statusChip}
         </View>
         {isStacked && (
-          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
             {amountText}
             {statusChip}
           </View>

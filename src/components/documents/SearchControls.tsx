@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTextLayout } from '@/hooks/documents/useTextLayout';
 import { hasFilters } from '@/services/search/filter-rules';
 import { MAX_SEARCH_LENGTH } from '@/services/search/search-words';
 import type { DocumentQuery } from '@/services/search/search.types';
@@ -29,6 +30,7 @@ export function SearchControls({
   onSubmit,
 }: SearchControlsProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useTextLayout();
   const hasSuggestions = isSearching && query.text === '';
 
   function applySuggestion(suggestion: Partial<DocumentQuery>) {
@@ -43,7 +45,7 @@ export function SearchControls({
           isFlexible
           value={query.text}
           accessibilityLabel={t('documents.search.label')}
-          placeholder={t('documents.search.placeholder')}
+          placeholder={t(`documents.search.${isNarrow ? 'shortPlaceholder' : 'placeholder'}`)}
           onChangeText={(text) => changeDocumentQuery({ text: text.slice(0, MAX_SEARCH_LENGTH) })}
           onFocusChange={(isFocused) => isFocused && onOpen()}
           onSubmit={onSubmit}

@@ -42,6 +42,7 @@ export const documentsText = {
   search: {
     label: 'Search documents',
     placeholder: 'Name, VAT ID or text',
+    shortPlaceholder: 'Search',
     hint: 'Search by name, VAT ID, number, amount, IBAN or any word in an invoice or email.',
   },
   results: {

@@ -5,7 +5,7 @@ export const documentsText: typeof english = {
   empty: {
     title: 'Ancora nessun documento',
     message:
-      'Importa fatture XML, file firmati P7M, email o un intero ZIP dal portale dell’Agenzia delle Entrate.',
+      'Importa fatture XML, file firmati P7M, email o un intero ZIP dell’Agenzia delle Entrate.',
     import: 'Importa',
   },
   summary: {
@@ -45,6 +45,7 @@ export const documentsText: typeof english = {
   search: {
     label: 'Cerca nei documenti',
     placeholder: 'Nome, P. IVA o testo',
+    shortPlaceholder: 'Cerca',
     hint: 'Cerca per nome, partita IVA, numero, importo, IBAN o qualsiasi parola di una fattura o di un’email.',
   },
   results: {

@@ -82,11 +82,7 @@ export function createSearchService({ database, platform }: ServiceContext) {
       cursor: PageCursor | null = null,
     ): Promise<DocumentPage> {
       const words = parseSearchWords(text);
-      // The matches of a name are adjacent in name order, so a page can lie behind most other rows.
-      const textConditions =
-        sort.field === 'counterparty'
-          ? buildTextConditions(words)
-          : await buildPageTextConditions(database, words);
+      const textConditions = await buildPageTextConditions(database, words, sort);
       const scope = { text: textConditions, filters, today: getToday() };
       const rows = await listSortedDocuments(database, scope, {
         sort,

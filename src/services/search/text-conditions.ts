@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/database/database';
 
-import type { SearchWord } from './search.types';
+import type { DocumentSort, SearchWord } from './search.types';
 import { joinConditions, selectRows, sql, type SqlFragment } from './sql-fragment';
 
 const TRIGRAM_LENGTH = 3;
@@ -10,7 +10,7 @@ const MAX_RARE_MATCH_COUNT = 500;
 
 export interface TextConditions {
   conditions: SqlFragment[];
-  /** True when a condition lists the ids, so that rows are best read by id. */
+  /** True when rows are best read by the ids that a condition lists, and not in sort order. */
   hasIdList: boolean;
 }
 
@@ -70,6 +70,7 @@ export function buildTextConditions(words: readonly SearchWord[]): TextCondition
 export async function buildPageTextConditions(
   executor: SqlExecutor,
   words: readonly SearchWord[],
+  sort: DocumentSort,
 ): Promise<TextConditions> {
   if (words.length === 0) return buildTextConditions(words);
   const { candidateIds, rowConditions } = planSearch(words);
@@ -81,7 +82,13 @@ export async function buildPageTextConditions(
     sql`SELECT json_group_array(id) AS ids, count(*) AS idCount
         FROM (${candidateIds} LIMIT ${MAX_RARE_MATCH_COUNT + 1})`,
   );
-  if (idCount > MAX_RARE_MATCH_COUNT) return { conditions: testRow(words), hasIdList: false };
+  if (idCount > MAX_RARE_MATCH_COUNT) {
+    // The matches of a name are adjacent in name order and can lie behind most other rows, which
+    // are skipped faster by id than by reading their text.
+    const isSkippedById = sort.field === 'counterparty' && words.some(hasTrigram);
+    const conditions = isSkippedById ? buildTextConditions(words).conditions : testRow(words);
+    return { conditions, hasIdList: false };
+  }
   return {
     conditions: [sql`documents.id IN (SELECT value FROM json_each(${ids}))`, ...rowConditions],
     hasIdList: true,
