@@ -1,3 +1,4 @@
+import { useRestoreNotice } from '@/hooks/backup/useRestoreNotice';
 import { useCalendarSync } from '@/hooks/calendar/useCalendarSync';
 import { useReminderSync } from '@/hooks/calendar/useReminderSync';
 import { useExportCleanup } from '@/hooks/exports/useExportCleanup';
@@ -15,5 +16,6 @@ export function ArchiveEffects() {
   useCalendarSync();
   useMailSyncOnOpen();
   useExportCleanup();
+  useRestoreNotice();
   return null;
 }
