@@ -20,6 +20,8 @@ defineScene(
     await capture();
 
     await pressButton(t('bulk.actions.tag'));
+    // The click waits for the sheet to stop moving.
+    await page.getByLabel(t('tags.name')).click();
     await page.getByLabel(t('tags.name')).fill('Ufficio');
     await capture('tag');
     await pressButton(t('tags.submit'));

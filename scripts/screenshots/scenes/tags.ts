@@ -52,7 +52,7 @@ defineScene('detail', { documents: 'samples', isPro: true }, async ({ app, page,
   await addButton.click();
   await page.getByText(t('tags.suggested')).waitFor();
   await capture('sheet');
-  await page.getByRole('button', { name: 'Auto', exact: true }).click();
+  await page.mouse.click(20, 60);
   await page.getByLabel(t('tags.name')).waitFor({ state: 'detached' });
 
   await app.runControl('expirePro');

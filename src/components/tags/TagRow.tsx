@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { TagSummary } from '@/services/tags/tag.types';
 
 import { IconButton } from '../ui/IconButton';
-import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
 interface TagRowProps {
@@ -19,7 +18,7 @@ export function TagRow({ tag, onPress, onActionsPress }: TagRowProps) {
     <View className="flex-row items-center pr-2">
       <View className="flex-1">
         <ListRow
-          leading={<IconTile icon="pricetag-outline" />}
+          icon="pricetag-outline"
           title={tag.name}
           subtitle={t('common.documentCount', { count: tag.documentCount })}
           onPress={onPress}
