@@ -85,6 +85,7 @@ test('a quarter is exported for the accountant', async ({ openApp, page }) => {
   const app = await openApp({ documents: 'samples', isPro: true });
   await app.navigate('AccountantExport');
   await page.getByRole('radio', { name: 'Quarter' }).click();
+  await page.getByText('1 Oct – 31 Dec 2026').waitFor();
   const downloadEvent = page.waitForEvent('download');
 
   await page.getByRole('button', { name: 'Export ZIP' }).click();

@@ -34,6 +34,7 @@ defineScene('stress', { documents: 'stress', isPro: true }, async ({ app, page, 
   await app.evaluate(({ services }) => services.ownIdService.setOwnVatId(null));
   await app.navigate('AccountantExport');
   await page.getByRole('radio', { name: t('exports.periods.year') }).click();
+  await page.getByRole('button', { name: t('exports.periods.next.year') }).click();
   await page.getByText(t('exports.accountant.ownVatId.message')).waitFor();
   await capture();
 
@@ -45,4 +46,11 @@ defineScene('stress', { documents: 'stress', isPro: true }, async ({ app, page, 
   await page.getByRole('progressbar').waitFor();
   await app.scrollBy(2000);
   await capture('progress');
+});
+
+defineScene('share', { documents: 'samples' }, async ({ app, page, t, capture }) => {
+  await app.navigate('InvoiceDetail', { documentId: await app.findDocumentId('/418') });
+  await page.getByRole('button', { name: t('common.share'), exact: true }).click();
+  await page.getByText(t('exports.shareSignedOriginal')).waitFor();
+  await capture();
 });

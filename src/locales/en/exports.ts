@@ -48,7 +48,7 @@ export const exportsText = {
     groups: { received: 'Received', issued: 'Issued', 'self-invoice': 'Self-invoices' },
     empty: {
       title: 'No invoices in this period',
-      message: 'Choose another period, or import its invoices first.',
+      message: 'Choose another period, or import the invoices that are missing.',
     },
     ownVatId: {
       message: 'Without your VAT ID, every invoice counts as received.',
@@ -57,7 +57,7 @@ export const exportsText = {
     contents: {
       title: 'In the ZIP',
       originals: 'Original files',
-      originalsHint: 'XML and P7M, exactly as you imported them',
+      originalsHint: 'XML and P7M, untouched',
       summary: 'PDF summary',
       summaryHint: 'Totals by VAT rate',
       table: 'CSV table',

@@ -55,7 +55,7 @@ export const exportsText: typeof english = {
     groups: { received: 'Ricevute', issued: 'Emesse', 'self-invoice': 'Autofatture' },
     empty: {
       title: 'Nessuna fattura in questo periodo',
-      message: 'Scegli un altro periodo, oppure importa prima le sue fatture.',
+      message: 'Scegli un altro periodo, oppure importa le fatture che mancano.',
     },
     ownVatId: {
       message: 'Senza la tua partita IVA, tutte le fatture risultano ricevute.',
@@ -64,7 +64,7 @@ export const exportsText: typeof english = {
     contents: {
       title: 'Nello ZIP',
       originals: 'File originali',
-      originalsHint: 'XML e P7M, proprio come li hai importati',
+      originalsHint: 'XML e P7M, senza modifiche',
       summary: 'Riepilogo in PDF',
       summaryHint: 'Totali per aliquota IVA',
       table: 'Tabella CSV',

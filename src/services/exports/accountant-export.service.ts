@@ -1,4 +1,5 @@
 import { formatPeriod, getPeriodRange, type Period } from '@/lib/periods';
+import type { ProgressOptions } from '@/lib/progress';
 import { createTimeSlicer } from '@/lib/scheduling';
 
 import { requireDocument } from '../documents/document.repository';
@@ -13,7 +14,7 @@ import type { InvoiceGroup } from './accountant/accountant.types';
 import { createInvoiceTable } from './accountant/invoice-table';
 import { createVatTotals } from './accountant/vat-totals';
 import type { ExportService } from './export.service';
-import type { ExportOptions, TemplateContext } from './export.types';
+import type { TemplateContext } from './export.types';
 import { buildSummaryHtml } from './pdf/summary-html';
 import { createTemplateContext } from './template-context';
 import type { ZipWriter } from './zip-writer';
@@ -49,7 +50,7 @@ export function createAccountantExportService(dependencies: Dependencies) {
     zip: ZipWriter,
     period: Period,
     context: TemplateContext,
-    { signal, onProgress }: ExportOptions,
+    { signal, onProgress }: ProgressOptions,
   ) {
     const { t, formatters } = context;
     const range = getPeriodRange(period);
@@ -101,7 +102,7 @@ export function createAccountantExportService(dependencies: Dependencies) {
     listPeriodTotals: (period: Period) => listGroupTotals(database, getPeriodRange(period)),
 
     /** Shares one ZIP of the period's originals, a summary and a CSV. Resolves whether it did. */
-    async sharePeriod(period: Period, options: ExportOptions = {}): Promise<boolean> {
+    async sharePeriod(period: Period, options: ProgressOptions = {}): Promise<boolean> {
       await entitlementService.requirePro();
       const context = createTemplateContext(dependencies);
       const { t, formatters } = context;

@@ -1,9 +1,10 @@
+import type { ProgressOptions } from '@/lib/progress';
+
 import { listDocuments, requireDocument } from '../documents/document.repository';
 import type { StoredDocument } from '../documents/document.types';
 import { getMimeTypeOfName, PDF_MIME_TYPE } from '../import/mime-types';
 import type { EntitlementService } from '../pro/entitlement.service';
 import { hasPdfCopy } from './export-rules';
-import type { ExportOptions } from './export.types';
 import { createOutbox } from './outbox';
 import { createPdfRenderer, type RendererDependencies } from './pdf/pdf-renderer';
 import { createTemplateContext } from './template-context';
@@ -28,7 +29,7 @@ export function createExportService(dependencies: Dependencies) {
   }
 
   /** The share sheet takes one file, so several PDFs go into a ZIP. */
-  async function shareAsOneFile(documents: StoredDocument[], options: ExportOptions) {
+  async function shareAsOneFile(documents: StoredDocument[], options: ProgressOptions) {
     const { signal, onProgress } = options;
     const [firstDocument] = documents;
     if (!firstDocument) return false;
@@ -83,7 +84,7 @@ export function createExportService(dependencies: Dependencies) {
      * Shares the PDF copies of invoices and emails, and stored PDFs as they are. Other documents
      * are skipped. `sharedCount` is 0 after a cancellation.
      */
-    async sharePdfs(documentIds: readonly number[], options: ExportOptions = {}) {
+    async sharePdfs(documentIds: readonly number[], options: ProgressOptions = {}) {
       await entitlementService.requirePro();
       const documents = (await listDocuments(database, documentIds)).filter(
         (document) => hasPdfCopy(document) || document.mimeType === PDF_MIME_TYPE,

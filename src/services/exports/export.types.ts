@@ -17,14 +17,3 @@ export interface TemplateContext {
   formatters: Formatters;
   today: IsoDate;
 }
-
-export interface ExportProgress {
-  completedCount: number;
-  totalCount: number;
-}
-
-export interface ExportOptions {
-  /** Aborting removes the partial file, and nothing is shared. */
-  signal?: AbortSignal;
-  onProgress?: (progress: ExportProgress) => void;
-}
