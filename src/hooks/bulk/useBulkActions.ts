@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BulkProgressProps } from '@/components/bulk/BulkProgress';
 import { useToast } from '@/components/ui/useToast';
-import type { ExportOptions } from '@/services/exports/export.types';
+import type { ProgressOptions } from '@/lib/progress';
 import { clearSelection, useSelectionStore } from '@/store/selection.store';
 
 import { useCancellableExport } from '../exports/useCancellableExport';
@@ -31,7 +31,7 @@ export function useBulkActions() {
   });
   const confirmDeletion = useDeleteDocuments(clearSelection, deletion.mutateAsync);
 
-  async function sharePdfs(options: ExportOptions) {
+  async function sharePdfs(options: ProgressOptions) {
     const { sharedCount, skippedCount } = await exportService.sharePdfs(documentIds, options);
     if (options.signal?.aborted) return;
     if (skippedCount > 0) {
