@@ -1,3 +1,87 @@
 import type { contactsText as english } from '../en/contacts';
 
-export const contactsText: typeof english = {};
+export const contactsText: typeof english = {
+  overline: 'Fornitori e clienti',
+  search: 'Cerca nei contatti',
+  searchPlaceholder: 'Nome, P. IVA o email',
+  empty: {
+    title: 'Ancora nessun contatto',
+    message: 'I contatti compaiono quando importi le fatture.',
+  },
+  addByHand: 'Aggiungine uno',
+  noResults: {
+    title: 'Nessun contatto trovato',
+    message: 'Controlla quello che hai scritto o prova con una parte del nome.',
+  },
+  notFound: 'Questo contatto non esiste più',
+  noDocuments: 'Nessun documento',
+  toPay: 'Da pagare',
+  toCollect: 'Da incassare',
+  roles: {
+    received: 'Fornitore',
+    issued: 'Cliente',
+    both: 'Fornitore e cliente',
+    none: 'Contatto',
+  },
+  fields: {
+    name: 'Nome',
+    vatId: 'Partita IVA',
+    taxCode: 'Codice fiscale',
+    address: 'Indirizzo',
+    email: 'Email',
+    phone: 'Telefono',
+  },
+  detail: {
+    open: 'In sospeso',
+    paid: { received: 'Pagato', issued: 'Incassato' },
+    call: 'Chiama',
+    email: 'Scrivi',
+    addPhone: 'Aggiungi numero',
+    addEmail: 'Aggiungi email',
+    noApp: 'Su questo telefono non c’è un’app in grado di aprirlo.',
+    showAll_one: 'Mostra {{count}} documento',
+    showAll_other: 'Mostra tutti i documenti ({{count}})',
+    noDocumentsHint:
+      'Qui compariranno le fatture che importi con la partita IVA di questo contatto.',
+    knownIbans: 'IBAN noti',
+    ibanUsage_one: 'In {{count}} fattura · {{date}}',
+    ibanUsage_other: 'In {{count}} fatture · ultima: {{date}}',
+    details: 'Dati',
+    deleteTitle: 'Vuoi eliminare il contatto?',
+    deleteMessage: 'I suoi documenti restano nell’archivio.',
+    deleted: 'Contatto eliminato',
+  },
+  device: {
+    pick: 'Scegli dalla rubrica',
+    pickHint: 'Copia un numero di telefono e un indirizzo email',
+    choose: 'Quale vuoi usare?',
+    nothingToPick: 'Quel contatto non ha né un numero né un indirizzo email.',
+    save: 'Salva in rubrica',
+    saved: 'Salvato nella rubrica del telefono',
+    saveAgain: {
+      title: 'Vuoi salvarlo di nuovo?',
+      message:
+        'Hai già salvato questo contatto in rubrica. Se continui, ne verrà creato un secondo.',
+      confirmLabel: 'Salva di nuovo',
+    },
+    denied:
+      'Faldone non ha il permesso di usare la rubrica. Puoi concederlo nelle impostazioni del telefono.',
+    failed: 'La rubrica del telefono non ha risposto. Riprova.',
+  },
+  form: {
+    newTitle: 'Nuovo contatto',
+    editTitle: 'Modifica contatto',
+    vatIdHelper: 'Le fatture che importi con questa partita IVA saranno collegate al contatto.',
+    idsFromInvoices: 'Partita IVA e codice fiscale sono presi dalle fatture di questo contatto.',
+    saved: 'Contatto salvato',
+    errors: {
+      name: 'Inserisci un nome.',
+      nameLength: 'Il nome è troppo lungo.',
+      vatId: 'Controlla la partita IVA: quella italiana ha 11 cifre.',
+      taxCode: 'Il codice fiscale ha 16 caratteri, oppure 11 cifre per le società.',
+      email: 'Inserisci un indirizzo come nome@example.com.',
+      phone: 'Inserisci un numero come +39 045 000 0142.',
+      exists: 'C’è già un contatto con questo codice.',
+    },
+  },
+};

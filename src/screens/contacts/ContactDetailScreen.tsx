@@ -1,6 +1,14 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ContactDetail } from '@/components/contacts/ContactDetail';
+import { ContactPlaceholder } from '@/components/contacts/ContactPlaceholder';
+import { useContact } from '@/hooks/contacts/useContact';
+import type { ScreenProps } from '@/navigation/navigation.types';
 
-export function ContactDetailScreen() {
-  return <Screen header={<ScreenHeader title="ContactDetail" />}>{null}</Screen>;
+export function ContactDetailScreen({ navigation, route }: ScreenProps<'ContactDetail'>) {
+  const query = useContact(route.params.contactId);
+
+  return query.data ? (
+    <ContactDetail contact={query.data} onBack={navigation.goBack} />
+  ) : (
+    <ContactPlaceholder query={query} onBack={navigation.goBack} />
+  );
 }

@@ -1,20 +1,16 @@
 import type { SqlExecutor } from '@/database/database';
-import { insertRow, JSON_LIST, updateRow } from '@/database/sql';
-import { normalizeText } from '@/lib/normalize-text';
+import { JSON_LIST, updateRow } from '@/database/sql';
 import type { Party } from '@/parsers/fatturapa/fatturapa.types';
 
-import { getPartyKey, matchTaxCode } from './party-key';
+import { findContactOfParty, insertContact } from './contact.repository';
+import { getPartyKey } from './party-key';
 
 /** Returns the party's contact, creating it when needed. Null for a party with no name or ID. */
 export async function findOrCreateContact(executor: SqlExecutor, party: Party) {
   const partyKey = getPartyKey(party);
   if (partyKey === '') return null;
 
-  const contact = await executor.getFirst<{ id: number; taxCode: string | null }>(
-    `SELECT id, tax_code AS taxCode FROM contacts
-     WHERE party_key = ? AND ${matchTaxCode('tax_code')} ORDER BY tax_code IS NULL, id LIMIT 1`,
-    [partyKey, party.taxCode],
-  );
+  const contact = await findContactOfParty(executor, party);
   if (contact) {
     // Recording the tax code keeps the next member of a VAT group apart from this one.
     if (contact.taxCode === null && party.taxCode !== null) {
@@ -23,17 +19,7 @@ export async function findOrCreateContact(executor: SqlExecutor, party: Party) {
     return contact.id;
   }
 
-  const name = party.name || partyKey;
-  return insertRow(executor, 'contacts', {
-    party_key: partyKey,
-    name,
-    sort_name: normalizeText(name),
-    vat_id: party.vatId,
-    tax_code: party.taxCode,
-    address: party.address,
-    email: party.email,
-    phone: party.phone,
-  });
+  return insertContact(executor, { ...party, name: party.name || partyKey }, false);
 }
 
 /** Deletes those of `contactIds` that have no document and that the user never edited or saved. */

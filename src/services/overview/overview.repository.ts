@@ -1,0 +1,42 @@
+import type { SqlExecutor } from '@/database/database';
+import type { DateRange } from '@/lib/dates';
+
+import type { CounterpartyTotal, InvoiceDirection, MonthFigures } from './overview.types';
+
+const INVOICES_IN_RANGE = `
+  FROM documents CROSS JOIN invoices ON document_id = id
+  WHERE is_listed AND documents.date BETWEEN ? AND ? AND balance <> 'self-invoice'`;
+
+export function listMonthFigures(
+  executor: SqlExecutor,
+  { from, to }: DateRange,
+  contactId?: number,
+) {
+  return executor.getAll<MonthFigures>(
+    `SELECT substr(documents.date, 1, 8) || '01' AS month, direction, currency,
+       count(*) AS invoiceCount, total(taxable_cents) AS taxableCents, total(vat_cents) AS vatCents,
+       total(withholding_cents) AS withholdingCents, total(total_cents) AS totalCents,
+       total(open_cents) AS openCents
+     ${INVOICES_IN_RANGE} ${contactId === undefined ? '' : 'AND counterparty_id = ?'}
+     GROUP BY month, direction, currency`,
+    contactId === undefined ? [from, to] : [from, to, contactId],
+  );
+}
+
+export function listLargestCounterparties(
+  executor: SqlExecutor,
+  {
+    range,
+    direction,
+    currency,
+  }: { range: DateRange; direction: InvoiceDirection; currency: string },
+  limit: number,
+) {
+  return executor.getAll<CounterpartyTotal>(
+    `SELECT contactId, name, invoiceCount, totalCents FROM (
+       SELECT counterparty_id AS contactId, count(*) AS invoiceCount, total(total_cents) AS totalCents
+       ${INVOICES_IN_RANGE} AND direction = ? AND currency = ? GROUP BY counterparty_id)
+     JOIN contacts ON id = contactId ORDER BY totalCents DESC, sort_name LIMIT ?`,
+    [range.from, range.to, direction, currency, limit],
+  );
+}
