@@ -34,12 +34,13 @@ test('the list pages to its end and keeps its position behind a document', async
     await app.scrollBy(600);
     await expect(oldestHeader).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 30_000 });
-  const row = page.getByTestId('document-row').filter({ hasText: /Dec/ }).last();
+  const row = page.getByRole('button', { name: /, 1\/2025, / });
   await row.scrollIntoViewIfNeeded();
-  const label = (await row.getAttribute('aria-label')) ?? '';
 
+  // The browser build reports the end of a scroll 100 ms late, and a hidden list would report 0.
+  await page.waitForTimeout(300);
   await row.click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
-  await expect(page.getByRole('button', { name: label })).toBeInViewport();
+  await expect(row).toBeInViewport();
 });

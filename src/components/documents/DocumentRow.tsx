@@ -111,7 +111,7 @@ export function DocumentRow({
         </View>
         <View className="flex-row items-center gap-x-2">
           <View
-            className={`min-h-[22px] flex-1 flex-row items-center gap-x-1 ${isLargeText ? 'flex-wrap' : ''}`}
+            className={`min-h-[22px] flex-1 flex-row items-center ${isLargeText ? 'flex-wrap gap-x-3' : 'gap-x-1'}`}
           >
             {!!subtitle && (
               <HighlightedText
@@ -124,7 +124,7 @@ export function DocumentRow({
               />
             )}
             <Text variant="caption" tone="secondary" className="shrink-0">
-              {subtitle ? `· ${dateLabel}` : dateLabel}
+              {subtitle && !isLargeText ? `· ${dateLabel}` : dateLabel}
             </Text>
             {badge && <Icon {...badge} size={14} />}
           </View>

@@ -13,7 +13,7 @@ export function createFilterSchema(t: TFunction) {
     const cents = parseAmountInput(text);
     if (cents !== null && cents >= 0) return cents;
     context.addIssue(t('documents.filters.errors.unreadableAmount'));
-    return z.NEVER;
+    return undefined;
   });
 
   return z

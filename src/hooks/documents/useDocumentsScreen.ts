@@ -22,7 +22,7 @@ export function useDocumentsScreen() {
   });
   // The user did not ask for this write, so its failure is not reported.
   const { mutate: addRecentSearch } = useMutation({
-    mutationFn: savedSearchService.addRecentSearch,
+    mutationFn: (searchText: string) => savedSearchService.addRecentSearch(searchText),
   });
 
   const closeSearch = useCallback(() => {
