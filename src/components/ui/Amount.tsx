@@ -11,6 +11,9 @@ const MAX_SCALE = 1.4;
 /** An upper bound for the mean glyph width of an amount in Inter ExtraBold, in em. */
 const GLYPH_WIDTH = 0.62;
 
+/** The page margin plus a summary card's padding, which sizes the frame before the first layout. */
+const CARD_INSET = 38;
+
 interface AmountProps {
   cents: number;
   currency?: string;
@@ -20,7 +23,8 @@ interface AmountProps {
 export function Amount({ cents, currency }: AmountProps) {
   const { integerPart, decimalPart } = useFormatters().formatMoneyParts(cents, currency);
   const { fontScale, width: windowWidth } = useWindowDimensions();
-  const [availableWidth, setAvailableWidth] = useState(windowWidth);
+  const estimatedWidth = windowWidth - CARD_INSET * 2;
+  const [availableWidth, setAvailableWidth] = useState(estimatedWidth);
 
   const { fontSize, lineHeight, letterSpacing } = typography.display;
   const glyphCount = integerPart.length + decimalPart.length * DECIMAL_PART_SCALE;
@@ -38,7 +42,7 @@ export function Amount({ cents, currency }: AmountProps) {
   return (
     <View
       className="w-full"
-      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || windowWidth)}
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || estimatedWidth)}
     >
       <Text variant="display" isTabular allowFontScaling={false} style={getScaledStyle(1)}>
         {integerPart}
