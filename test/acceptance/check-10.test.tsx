@@ -1,12 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeAds } from '../../dev/ads.fake';
+import { pressButton } from '../support/documents-screen';
 import { renderApp } from '../support/render-app';
 import { createTestServices, importInvoice } from '../support/test-services';
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 describe('acceptance check 10', () => {
   it('opens the Paywall from Mail Accounts, then unlocks it and removes the ads', async () => {

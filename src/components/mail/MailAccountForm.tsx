@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useMailAccountForm } from '@/hooks/mail/useMailAccountForm';
 import { hasStoredPassword } from '@/services/mail/mail-account.schema';
@@ -39,7 +39,11 @@ export function MailAccountForm({ account, header }: MailAccountFormProps) {
   // The result sits beside its button, so that it is visible at any scroll position.
   const footer = (
     <BottomActionBar>
-      {testResult && <TestResultBanner result={testResult} />}
+      {testResult && (
+        <ScrollView className="max-h-56" aria-live="polite">
+          <TestResultBanner result={testResult} />
+        </ScrollView>
+      )}
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           isFlexible

@@ -26,7 +26,7 @@ export function SyncResultBanner({ run }: { run: MailSyncRun }) {
     <Banner
       tone={isCompleted ? completedTone : 'neutral'}
       title={t(isCompleted ? 'mail.sync.completed' : 'mail.sync.stopped')}
-      message={sentences.filter(Boolean).join(' ')}
+      message={sentences.filter(Boolean).join('\n')}
       action={
         hasNewDocuments ? { label: t('mail.showDocuments'), onPress: showDocuments } : undefined
       }

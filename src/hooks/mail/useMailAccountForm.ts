@@ -42,6 +42,12 @@ export function useMailAccountForm(account: MailAccount | null) {
     [subscribe, resetTest],
   );
 
+  // On a small screen the result and the keyboard together would cover the fields.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', resetTest);
+    return () => subscription.remove();
+  }, [resetTest]);
+
   const save = useSaveMutation(
     (values: MailAccountValues) => mailAccountService.saveAccount(accountId, values),
     (savedId) => {

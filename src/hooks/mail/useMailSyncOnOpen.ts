@@ -1,9 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/useToast';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { isLoginError } from '@/services/mail/mail-errors';
 import { isSyncedAutomatically } from '@/services/mail/sync-account';
 
 import { useIsPro } from '../pro/useProGate';
@@ -18,14 +17,26 @@ export function useMailSyncOnOpen(): void {
   const showToast = useToast();
   const { platform, entitlementService, mailAccountService, mailSyncService } = useServices();
   const isPro = useIsPro();
+  const isPauseAnnounced = useRef(false);
   const hasAutomaticAccount = useMailAccounts().data?.some(isSyncedAutomatically);
+
+  /** True once a launch for a paused account, which a background run may have paused unseen. */
+  async function takePauseNotice(): Promise<boolean> {
+    if (!(await entitlementService.isPro())) return false;
+    const accounts = await mailAccountService.listAccounts();
+    const hasPausedAccount = accounts.some(
+      (account) => account.isAutoImportEnabled && account.isPaused,
+    );
+    const isDue = hasPausedAccount && !isPauseAnnounced.current;
+    isPauseAnnounced.current = hasPausedAccount;
+    return isDue;
+  }
 
   async function syncAndNotify() {
     const runs = await mailSyncService.syncAutomatically();
     const count = runs.reduce((sum, run) => sum + run.newInvoiceCount, 0);
-    if (
-      runs.some(({ error, failureCount }) => failureCount > 0 || (error && isLoginError(error)))
-    ) {
+    const hasFailures = runs.some(({ failureCount }) => failureCount > 0);
+    if (hasFailures || (await takePauseNotice())) {
       const onPress = () => navigation.navigate('MailAccounts');
       showToast(t('mail.needsAttention'), { label: t('mail.open'), onPress });
     } else if (count > 0) {

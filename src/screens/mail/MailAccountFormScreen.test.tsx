@@ -3,10 +3,10 @@ import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-
 import { TEST_MAIL_ACCOUNT } from '../../../dev/mail.fake';
 import { activatePro } from '../../../test/support/activate-pro';
 import { buildInvoicePec } from '../../../test/support/mail';
+import { pressButton } from '../../../test/support/documents-screen';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices } from '../../../test/support/test-services';
 
-const pressButton = (name: string) => fireEventAsync.press(screen.getByRole('button', { name }));
 const getTlsSwitch = () => screen.getByRole('switch', { name: 'Encrypted connection (TLS)' });
 
 async function openNewAccountForm() {

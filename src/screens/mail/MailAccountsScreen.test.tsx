@@ -7,11 +7,8 @@ import {
   buildTruncatedInvoicePec,
   createMailServices,
 } from '../../../test/support/mail';
+import { pressButton } from '../../../test/support/documents-screen';
 import { renderApp } from '../../../test/support/render-app';
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 describe('opening the app', () => {
   it('imports new mail and says so', async () => {
@@ -23,8 +20,10 @@ describe('opening the app', () => {
     expect(await screen.findByText('1 new invoice arrived by mail')).toBeOnTheScreen();
   });
 
-  it('leads from a refused login to the edit that resumes the account', async () => {
-    await renderApp(await createMailServices({ password: 'wrong' }));
+  it('leads from an account paused earlier to the edit that resumes it', async () => {
+    const services = await createMailServices({ password: 'wrong' });
+    await services.mailSyncService.syncAutomatically();
+    await renderApp(services);
 
     await pressButton('Open');
     await screen.findByText('Paused until you edit the account');
