@@ -1,3 +1,4 @@
+import { buildInvoiceBytes } from '../../../dev/builders/invoice';
 import { openServices } from '../../../dev/node/temporary-archive';
 import {
   buildInvoicePec,
@@ -26,6 +27,24 @@ describe('runBackgroundMailSync', () => {
     await runBackgroundMailSync(platform);
 
     expect(await listInvoiceNumbers(await openServices(platform))).toEqual(['1']);
+  });
+
+  it('gives an imported deadline its calendar event and its reminder', async () => {
+    const platform = await createClosedApp();
+    const { calendarSyncService, reminderService } = await openServices(platform);
+    await calendarSyncService.enableSync();
+    await reminderService.setDefaultReminder(0);
+    await reminderService.requestPermission();
+    const invoice = buildInvoiceBytes({
+      date: '2027-01-05',
+      payments: [{ dueDate: '2027-02-15' }],
+    });
+    platform.mailClient.addMessage(buildInvoicePec('1', invoice));
+
+    await runBackgroundMailSync(platform);
+
+    expect([...platform.calendar.events.values()]).toMatchObject([{ date: '2027-02-15' }]);
+    expect(platform.notifications.reminders).toHaveLength(1);
   });
 
   it('rejects when the server is unreachable', async () => {

@@ -14,10 +14,15 @@ export async function runBackgroundMailSync(platform: Platform): Promise<void> {
   if (archive.status !== 'open') return;
   if (!hasAcceptedDisclaimer(preferenceService.store.getState())) return;
 
-  const { entitlementService, mailSyncService } = archive.services;
+  const { entitlementService, mailSyncService, calendarSyncService, reminderService } =
+    archive.services;
   // A subscription can renew while the app stays closed for longer than the grace period.
   if (!(await entitlementService.isPro())) await entitlementService.refreshEntitlement();
   const runs = await mailSyncService.syncAutomatically();
+  // No hook is mounted to follow these writes, and the new deadlines need events and reminders.
+  await calendarSyncService.syncEvents();
+  await reminderService.syncReminders();
+
   const error = runs.find((run) => run.error)?.error;
   if (error) throw new CodedError(error.code, `mail sync failed with code ${error.code}`);
 }
