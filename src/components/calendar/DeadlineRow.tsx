@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { IsoDate } from '@/lib/dates';
@@ -13,6 +13,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { buildDeadlineView } from './deadline-view';
 
+/** At normal text size. The amount moves to its own line rather than leave the title less. */
+const MIN_TITLE_WIDTH = 112;
+
 interface DeadlineRowProps {
   deadline: Deadline;
   today: IsoDate;
@@ -22,6 +25,7 @@ interface DeadlineRowProps {
 
 export function DeadlineRow({ deadline, today, onOpen, onDoneChange }: DeadlineRowProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const view = buildDeadlineView(deadline, t, useFormatters());
   const { displayTitle, date, isDone, isReceivable } = deadline;
   const tone = isDone ? 'secondary' : 'default';
@@ -49,7 +53,7 @@ export function DeadlineRow({ deadline, today, onOpen, onDoneChange }: DeadlineR
         className="min-h-button flex-1 flex-row flex-wrap content-center items-center gap-x-3 gap-y-0.5 py-3 pr-4"
         onPress={onOpen}
       >
-        <View className="shrink grow basis-32 gap-0.5">
+        <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
           <Text variant="bodyStrong" tone={tone} numberOfLines={2}>
             {displayTitle}
           </Text>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { IsoDate } from '@/lib/dates';
@@ -12,6 +12,9 @@ import { MonthFooter } from './MonthFooter';
 import { MonthGrid } from './MonthGrid';
 import { MonthSwipe } from './MonthSwipe';
 
+/** Below this window width at normal text size, a full month name does not fit beside Today. */
+const MIN_FULL_TITLE_WIDTH = 385;
+
 interface MonthCardProps {
   selectedDate: IsoDate;
   today: IsoDate;
@@ -22,13 +25,16 @@ interface MonthCardProps {
 
 export function MonthCard({ selectedDate, today, month, onSelect, onShift }: MonthCardProps) {
   const { t } = useTranslation();
-  const { formatMonthYear } = useFormatters();
+  const { formatMonthYear, formatShortMonthYear } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const formatTitle =
+    width / fontScale < MIN_FULL_TITLE_WIDTH ? formatShortMonthYear : formatMonthYear;
 
   return (
     <View className="overflow-hidden rounded-card border border-border bg-surface px-2.5 pb-3 pt-1.5">
-      <View className="flex-row flex-wrap items-center justify-end pb-1">
-        <Text variant="heading" role="heading" aria-live="polite" className="shrink grow pl-2">
-          {formatMonthYear(selectedDate)}
+      <View className="flex-row items-center pb-1">
+        <Text variant="heading" role="heading" aria-live="polite" className="flex-1 pl-2">
+          {formatTitle(selectedDate)}
         </Text>
         <View className="flex-row items-center">
           {selectedDate !== today && (
