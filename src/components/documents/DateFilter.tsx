@@ -5,7 +5,7 @@ import { useDocumentYears } from '@/hooks/documents/useFilterOptions';
 import { useToday } from '@/hooks/useToday';
 import type { DateRange } from '@/lib/dates';
 import {
-  getPeriodRange,
+  getRelativeRange,
   getYearRange,
   isSameRange,
   RELATIVE_PERIODS,
@@ -30,7 +30,7 @@ export function DateFilter({ range, error, onChange }: DateFilterProps) {
   const presets = [
     ...RELATIVE_PERIODS.map((period) => ({
       label: t(`documents.filters.periods.${period}`),
-      range: getPeriodRange(period, today),
+      range: getRelativeRange(period, today),
     })),
     ...years.map((year) => ({ label: year, range: getYearRange(year) })),
   ];

@@ -7,6 +7,7 @@ import type {
   PageCursor,
 } from '@/services/search/search.types';
 
+import { loadNextPage } from '../loadNextPage';
 import { useServices } from '../useServices';
 import { useToday } from '../useToday';
 
@@ -36,7 +37,7 @@ function mergePages({ pages }: InfiniteData<LoadedPage>): LoadedDocuments | unde
 export function useDocumentList(query: DocumentQuery) {
   const { searchService } = useServices();
   const today = useToday();
-  const { data, isError, refetch, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+  const pagedQuery = useInfiniteQuery({
     queryKey: ['documents', 'list', query, today],
     queryFn: async ({ pageParam }): Promise<LoadedPage> => ({
       ...(await searchService.listDocuments(query, pageParam)),
@@ -50,12 +51,6 @@ export function useDocumentList(query: DocumentQuery) {
     gcTime: 0,
   });
 
-  async function loadNextPage() {
-    if (!hasNextPage) return;
-    // Cancelling a refresh would keep outdated rows, and a list reports its end only once.
-    if (isFetching) await refetch({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
-  }
-
-  return { data, isError, refetch, hasNextPage, loadMore: () => void loadNextPage() };
+  const { data, isError, refetch, hasNextPage } = pagedQuery;
+  return { data, isError, refetch, hasNextPage, loadMore: () => void loadNextPage(pagedQuery) };
 }

@@ -1,6 +1,8 @@
 import type { SqlExecutor } from '@/database/database';
 import { selectIds } from '@/database/sql';
 
+import { CONTACT_MATCHES_WORDS } from '../contacts/contact.repository';
+
 export interface CounterpartyOption {
   id: number;
   name: string;
@@ -25,13 +27,12 @@ export async function listYears(executor: SqlExecutor): Promise<string[]> {
   return rows.map(({ year }) => year);
 }
 
-/** Returns contacts that have a document and whose name or ID contains every normalised word. */
+/** Returns contacts that have a document and match every normalised word. */
 export function listCounterparties(executor: SqlExecutor, words: readonly string[], limit: number) {
   return executor.getAll<CounterpartyOption>(
     `SELECT id, name, vat_id AS vatId FROM contacts
      WHERE EXISTS (SELECT 1 FROM documents WHERE counterparty_id = contacts.id)
-       AND NOT EXISTS (
-         SELECT 1 FROM json_each(?) WHERE NOT instr(sort_name || ' ' || lower(party_key), value))
+       AND ${CONTACT_MATCHES_WORDS}
      ORDER BY sort_name LIMIT ?`,
     [JSON.stringify(words), limit],
   );

@@ -1,6 +1,5 @@
-import { endOfMonth, endOfQuarter, startOfMonth, startOfQuarter, subQuarters } from 'date-fns';
-
-import { toIsoDate, toLocalDate, type DateRange, type IsoDate } from '@/lib/dates';
+import type { DateRange, IsoDate } from '@/lib/dates';
+import { getPeriod, getPeriodRange, shiftPeriod } from '@/lib/periods';
 
 import type { DocumentCriteria, DocumentFilters } from './search.types';
 
@@ -18,17 +17,16 @@ export const RELATIVE_PERIODS = ['thisMonth', 'lastQuarter'] as const;
 
 export type RelativePeriod = (typeof RELATIVE_PERIODS)[number];
 
-export function getPeriodRange(period: RelativePeriod, today: IsoDate): DateRange {
-  const date = toLocalDate(today);
-  if (period === 'thisMonth') {
-    return { from: toIsoDate(startOfMonth(date)), to: toIsoDate(endOfMonth(date)) };
-  }
-  const quarterStart = subQuarters(startOfQuarter(date), 1);
-  return { from: toIsoDate(quarterStart), to: toIsoDate(endOfQuarter(quarterStart)) };
+export function getRelativeRange(period: RelativePeriod, today: IsoDate): DateRange {
+  return getPeriodRange(
+    period === 'thisMonth'
+      ? getPeriod('month', today)
+      : shiftPeriod(getPeriod('quarter', today), -1),
+  );
 }
 
 export function findRelativePeriod(range: Partial<DateRange> | undefined, today: IsoDate) {
-  return RELATIVE_PERIODS.find((period) => isSameRange(range, getPeriodRange(period, today)));
+  return RELATIVE_PERIODS.find((period) => isSameRange(range, getRelativeRange(period, today)));
 }
 
 export function getYearRange(year: string): DateRange {

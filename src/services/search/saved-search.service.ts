@@ -4,7 +4,7 @@ import { CodedError } from '@/lib/errors';
 import { normalizeText } from '@/lib/normalize-text';
 
 import type { ServiceContext } from '../service-context';
-import { findRelativePeriod, getPeriodRange } from './filter-rules';
+import { findRelativePeriod, getRelativeRange } from './filter-rules';
 import {
   deleteSavedSearch,
   insertSavedSearch,
@@ -46,7 +46,7 @@ export function createSavedSearchService({ database, platform }: ServiceContext)
       const searches = await listSavedSearches(database);
       return searches.map(({ id, name, query: { period, ...query } }) => {
         if (!period) return { id, name, query };
-        const filters = { ...query.filters, dateRange: getPeriodRange(period, getToday()) };
+        const filters = { ...query.filters, dateRange: getRelativeRange(period, getToday()) };
         return { id, name, query: { ...query, filters } };
       });
     },
