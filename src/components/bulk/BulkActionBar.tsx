@@ -9,8 +9,8 @@ import { TagPicker } from '../tags/TagPicker';
 import { ActionSheet } from '../ui/ActionSheet';
 import { BottomActionBar } from '../ui/BottomActionBar';
 import { Sheet } from '../ui/Sheet';
+import { TaskProgress } from '../ui/TaskProgress';
 import { BulkActionButton } from './BulkActionButton';
-import { BulkProgress } from './BulkProgress';
 
 /** Replaces the tab bar while documents are selected. */
 export function BulkActionBar() {
@@ -33,7 +33,7 @@ export function BulkActionBar() {
     <>
       <BottomActionBar direction="row">
         {task ? (
-          <BulkProgress {...task} />
+          <TaskProgress {...task} />
         ) : (
           <>
             <BulkActionButton

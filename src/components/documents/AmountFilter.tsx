@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FilterForm } from '@/hooks/documents/useFilterForm';
-import { useTextLayout } from '@/hooks/documents/useTextLayout';
+import { useTextLayout } from '@/components/ui/useTextLayout';
 
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextField } from '../ui/TextField';

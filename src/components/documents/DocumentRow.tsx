@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTextLayout } from '@/hooks/documents/useTextLayout';
+import { useTextLayout } from '@/components/ui/useTextLayout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 import type { DocumentSummary } from '@/services/documents/document.types';

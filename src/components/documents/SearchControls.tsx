@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTextLayout } from '@/hooks/documents/useTextLayout';
+import { useTextLayout } from '@/components/ui/useTextLayout';
 import { hasFilters } from '@/services/search/filter-rules';
 import { MAX_SEARCH_LENGTH } from '@/services/search/search-words';
 import type { DocumentQuery } from '@/services/search/search.types';

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { LeadingIcon } from './LeadingIcon';
 import { Text } from './Text';
 import { STATUS_STYLES, type StatusTone } from './tones';
 import { Touchable } from './Touchable';
@@ -34,7 +35,7 @@ export function Banner({ tone = 'info', icon, title, message, action, onDismiss 
       role={tone === 'danger' ? 'alert' : undefined}
       className={`flex-row gap-2.5 rounded-[18px] px-3.5 py-3 ${containerClass}`}
     >
-      <Icon name={icon ?? TONE_ICONS[tone]} size={18} tone={contentTone} />
+      <LeadingIcon name={icon ?? TONE_ICONS[tone]} size={18} tone={contentTone} />
       <View className="flex-1 gap-0.5">
         {!!title && (
           <Text variant="captionStrong" tone={contentTone}>
@@ -46,7 +47,7 @@ export function Banner({ tone = 'info', icon, title, message, action, onDismiss 
         </Text>
         {action && (
           <Touchable
-            className="-mb-3 -mt-1 min-h-touch-target justify-center self-start"
+            className="-mb-3 -mt-1 min-h-touch-target justify-center self-start py-2.5"
             onPress={action.onPress}
           >
             <Text variant="captionStrong" tone={contentTone} className="underline">

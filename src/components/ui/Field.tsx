@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -28,7 +28,7 @@ export function Field({
       {children}
       {!!error && (
         <View role="alert" aria-live="polite" className="flex-row gap-1 px-1">
-          <Icon name="alert-circle" size={16} tone="danger" />
+          <LeadingIcon name="alert-circle" size={16} tone="danger" />
           <Text variant="caption" tone="danger" className="flex-1">
             {error}
           </Text>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { ProBadge } from './ProBadge';
 import { RowContainer, type RowContainerProps } from './RowContainer';
 import { Text } from './Text';
+import { useTextLayout } from './useTextLayout';
 
 export interface ListRowProps extends Omit<RowContainerProps, 'children'> {
   title: string;
@@ -38,14 +39,16 @@ export function ListRow({
   ...containerProps
 }: ListRowProps) {
   const tone = isDestructive ? 'danger' : 'default';
+  const { isLargeText } = useTextLayout();
+  const isTitleShrinkable = !isLargeText && (!value || !!subtitle);
 
   return (
     <RowContainer {...containerProps}>
       {icon && <Icon name={icon} tone={tone} />}
       {leading}
-      {/* The value moves below the title when both do not fit on one line. */}
+      {/* A value or badge moves below the title when both do not fit on one line. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
-        <View className={`shrink grow gap-0.5 ${value && !subtitle ? '' : 'basis-28'}`}>
+        <View className={`shrink grow gap-0.5 ${isTitleShrinkable ? 'basis-28' : ''}`}>
           <Text variant="bodyStrong" tone={tone} numberOfLines={titleLineCount}>
             {title}
           </Text>
@@ -65,9 +68,9 @@ export function ListRow({
             {amount}
           </Text>
         )}
+        {isProLocked && <ProBadge />}
       </View>
       {trailing}
-      {isProLocked && <ProBadge />}
       {hasChevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
     </RowContainer>
   );

@@ -3,10 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
+import { Overline } from './Overline';
 import { Text } from './Text';
+
+/** The header does not scroll, so it must leave the height to the content. */
+const MAX_TITLE_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title?: string;
+  titleLineCount?: number;
   overline?: string;
   action?: ReactNode;
   /** With `onBack` or `onClose` the header is compact; without both it is a tab's large header. */
@@ -14,7 +19,14 @@ interface ScreenHeaderProps {
   onClose?: () => void;
 }
 
-export function ScreenHeader({ title, overline, action, onBack, onClose }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  titleLineCount = 2,
+  overline,
+  action,
+  onBack,
+  onClose,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const isCompact = onBack !== undefined || onClose !== undefined;
 
@@ -27,13 +39,14 @@ export function ScreenHeader({ title, overline, action, onBack, onClose }: Scree
         <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
       )}
       <View className="flex-1 gap-0.5">
-        {!!overline && (
-          <Text variant="overline" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {overline}
-          </Text>
-        )}
+        {!!overline && <Overline numberOfLines={2}>{overline}</Overline>}
         {!!title && (
-          <Text variant={isCompact ? 'heading' : 'title'} role="heading" numberOfLines={2}>
+          <Text
+            variant={isCompact ? 'heading' : 'title'}
+            role="heading"
+            numberOfLines={titleLineCount}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </Text>
         )}

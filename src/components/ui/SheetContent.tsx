@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './Button';
+import { Overline } from './Overline';
 import { Text } from './Text';
 import type { LabeledAction } from './ui.types';
 import { useBottomInset } from './useBottomInset';
@@ -29,11 +30,7 @@ export function SheetContent({ title, overline, action, footer, children }: Shee
         <View>
           <View className="min-h-touch-target flex-row items-center gap-3 bg-background px-page pb-2">
             <View className="flex-1 gap-0.5">
-              {!!overline && (
-                <Text variant="overline" tone="secondary" numberOfLines={2}>
-                  {overline}
-                </Text>
-              )}
+              {!!overline && <Overline numberOfLines={2}>{overline}</Overline>}
               <Text variant="heading" role="heading" numberOfLines={2}>
                 {title}
               </Text>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Overline } from './Overline';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import { Touchable } from './Touchable';
@@ -16,9 +17,7 @@ const CELL_CLASS = 'shrink grow gap-1 border-l border-border pl-2.5 pr-2';
 function FigureCell({ label, value, tone, onPress }: SummaryFigure) {
   const content = (
     <>
-      <Text variant="overline" tone="secondary">
-        {label}
-      </Text>
+      <Overline>{label}</Overline>
       <Text variant="bodyStrong" tone={tone} isTabular={/\d[.,]\d/.test(value)}>
         {value}
       </Text>

@@ -2,7 +2,6 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
-  useWindowDimensions,
   View,
   type BlurEvent,
   type TextInput as NativeTextInput,
@@ -16,6 +15,7 @@ import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { MAX_FONT_SCALE } from './Text';
 import { useSheetKeyboardTarget } from './useSheetKeyboardTarget';
+import { useTextLayout } from './useTextLayout';
 import { useTheme } from './useTheme';
 
 type InputProps = Pick<
@@ -58,11 +58,11 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { textScale } = useTextLayout();
   const { registerTarget, unregisterTarget } = useSheetKeyboardTarget();
   const [isRevealed, setIsRevealed] = useState(false);
 
-  const extraHeight = typography.body.lineHeight * (Math.min(fontScale, MAX_FONT_SCALE) - 1);
+  const extraHeight = typography.body.lineHeight * (textScale - 1);
   const height = sizes.field + Math.max(extraHeight, 0);
 
   return (

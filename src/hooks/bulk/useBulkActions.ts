@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BulkProgressProps } from '@/components/bulk/BulkProgress';
+import type { TaskProgressProps } from '@/components/ui/TaskProgress';
 import { useToast } from '@/components/ui/useToast';
 import type { ProgressOptions } from '@/lib/progress';
 import { clearSelection, useSelectionStore } from '@/store/selection.store';
@@ -41,7 +41,7 @@ export function useBulkActions() {
     if (sharedCount > 0) clearSelection();
   }
 
-  function getRunningTask(): BulkProgressProps | null {
+  function getRunningTask(): TaskProgressProps | null {
     if (statusChange.isPending) return { label: t('bulk.saving'), progress: statusChange.progress };
     if (deletion.isPending) return { label: t('bulk.deleting') };
     if (pdfExport.progress === null) return null;

@@ -1,5 +1,4 @@
 export const backupText = {
-  overline: 'Backup',
   passphrase: 'Passphrase',
   export: {
     lastBackup: 'Last backup',
@@ -11,13 +10,13 @@ export const backupText = {
     tooShort: 'Use at least {{length}} characters.',
     mismatch: 'The two passphrases are different.',
     keepPassphrase: {
-      title: 'Keep it somewhere safe.',
+      title: 'Keep it somewhere safe',
       message: 'Faldone does not store the passphrase, and nobody can open the backup without it.',
     },
     start: 'Create backup',
     running: 'Encrypting your backup',
     created: {
-      title: 'Backup created.',
+      title: 'Backup created',
       message: 'Check that it arrived where you sent it, and keep a copy outside this phone.',
     },
     unreadable_one:
@@ -28,12 +27,12 @@ export const backupText = {
   import: {
     headline: 'Bring your archive back',
     introduction:
-      'Choose a .faldone file exported from this or another phone, and enter the passphrase you gave it.',
+      'Choose a .faldone file exported from this or another phone, then enter its passphrase.',
     pickFile: 'Choose the backup file',
     changeFile: 'Change',
     pickerFailed: 'The file could not be opened. If it is in the cloud, download it first.',
     replaces: {
-      title: 'The backup replaces the archive on this phone.',
+      title: 'The backup replaces the archive on this phone',
       message:
         'Nothing changes until it has been read in full. Mail passwords must be entered again.',
     },

@@ -17,7 +17,6 @@ export const bulkText = {
   undone: 'Change undone',
   saving: 'Saving the change',
   exporting: 'Creating the PDFs',
-  stop: 'Stop',
   deleting: 'Deleting the documents',
   skipped_one: '{{formattedCount}} document has no PDF and was left out',
   skipped_other: '{{formattedCount}} documents have no PDF and were left out',

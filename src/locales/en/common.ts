@@ -15,6 +15,7 @@ export const commonText = {
   rename: 'Rename',
   save: 'Save',
   share: 'Share',
+  stop: 'Stop',
   tryAgain: 'Try again',
   undo: 'Undo',
   chooseDate: 'Choose a date',

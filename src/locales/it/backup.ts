@@ -1,25 +1,24 @@
 import type { backupText as english } from '../en/backup';
 
 export const backupText: typeof english = {
-  overline: 'Backup',
   passphrase: 'Password del backup',
   export: {
     lastBackup: 'Ultimo backup',
-    never: 'Ancora nessuno',
+    never: 'Mai eseguito',
     contents:
       'Un unico file cifrato con documenti, originali, contatti, scadenze ed etichette. Le password della posta sono escluse.',
-    passphraseHelper: 'Almeno {{length}} caratteri. Vanno bene alcune parole scelte a caso.',
+    passphraseHelper: 'Almeno {{length}} caratteri. Va bene anche una frase.',
     confirmation: 'Ripeti la password',
     tooShort: 'Usa almeno {{length}} caratteri.',
-    mismatch: 'Le due password sono diverse.',
+    mismatch: 'Le password non coincidono.',
     keepPassphrase: {
-      title: 'Tienila al sicuro.',
-      message: 'Faldone non memorizza la password: senza, nessuno può aprire il backup.',
+      title: 'Conserva la password',
+      message: 'Faldone non la memorizza: se la perdi, nessuno potrà aprire il backup.',
     },
     start: 'Crea il backup',
-    running: 'Cifratura del backup',
+    running: 'Creazione del backup',
     created: {
-      title: 'Backup creato.',
+      title: 'Backup creato',
       message:
         'Controlla che sia arrivato a destinazione e tienine una copia fuori da questo telefono.',
     },
@@ -34,11 +33,11 @@ export const backupText: typeof english = {
       'Scegli un file .faldone esportato da questo o da un altro telefono e inserisci la sua password.',
     pickFile: 'Scegli il file di backup',
     changeFile: 'Cambia',
-    pickerFailed: 'Impossibile aprire il file. Se si trova nel cloud, prima scaricalo.',
+    pickerFailed: 'Non è stato possibile aprire il file. Se è nel cloud, prima scaricalo.',
     replaces: {
-      title: 'Il backup sostituisce l’archivio di questo telefono.',
+      title: 'Il backup sostituisce l’archivio attuale',
       message:
-        'Non cambia nulla finché non è stato letto per intero. Le password della posta andranno inserite di nuovo.',
+        'La sostituzione avviene solo dopo aver letto tutto il file. Le password della posta andranno inserite di nuovo.',
     },
     start: 'Ripristina',
     confirmation: {
@@ -52,7 +51,7 @@ export const backupText: typeof english = {
   },
   errors: {
     'passphrase-empty': 'Inserisci la password.',
-    'passphrase-wrong': 'La password è sbagliata, oppure il file non è un backup di Faldone.',
+    'passphrase-wrong': 'La password è errata, oppure il file non è un backup di Faldone.',
     'backup-damaged':
       'Il backup è incompleto o è stato alterato. Copialo di nuovo o scegline un altro. Non è stato modificato nulla.',
     'backup-too-new':
@@ -60,7 +59,7 @@ export const backupText: typeof english = {
     'storage-failed':
       'Il telefono non è riuscito a salvare i dati. Libera spazio e riprova. Non è stato modificato nulla.',
     'share-failed':
-      'La condivisione non si è aperta, quindi il backup non è stato salvato. Riprova.',
+      'Non è stato possibile condividere il backup, che quindi non è stato salvato. Riprova.',
     stopped: 'Operazione interrotta. Non è stato modificato nulla.',
   },
 };

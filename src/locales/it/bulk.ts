@@ -19,7 +19,6 @@ export const bulkText: typeof english = {
   undone: 'Modifica annullata',
   saving: 'Salvataggio in corso',
   exporting: 'Creazione dei PDF',
-  stop: 'Interrompi',
   deleting: 'Eliminazione dei documenti',
   skipped_one: '{{formattedCount}} documento non ha un PDF ed è stato escluso',
   skipped_other: '{{formattedCount}} documenti non hanno un PDF e sono stati esclusi',

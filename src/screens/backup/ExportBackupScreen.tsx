@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { BackupErrorBanner } from '@/components/backup/BackupErrorBanner';
-import { BulkProgress } from '@/components/bulk/BulkProgress';
 import { Banner } from '@/components/ui/Banner';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SummaryCard } from '@/components/ui/SummaryCard';
+import { TaskProgress } from '@/components/ui/TaskProgress';
 import { Text } from '@/components/ui/Text';
 import { useExportBackup } from '@/hooks/backup/useExportBackup';
 import { useLastBackupDate } from '@/hooks/backup/useLastBackupDate';
@@ -25,13 +25,7 @@ export function ExportBackupScreen({ navigation }: ScreenProps<'ExportBackup'>) 
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          overline={t('backup.overline')}
-          title={t('settings.exportBackup')}
-          onBack={navigation.goBack}
-        />
-      }
+      header={<ScreenHeader title={t('settings.exportBackup')} onBack={navigation.goBack} />}
       footer={
         <BottomActionBar direction="row">
           {progress === null ? (
@@ -42,7 +36,7 @@ export function ExportBackupScreen({ navigation }: ScreenProps<'ExportBackup'>) 
               onPress={startExport}
             />
           ) : (
-            <BulkProgress
+            <TaskProgress
               label={t('backup.export.running')}
               progress={progress}
               onStop={stopExport}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { BackupErrorBanner } from '@/components/backup/BackupErrorBanner';
-import { BulkProgress } from '@/components/bulk/BulkProgress';
 import { Banner } from '@/components/ui/Banner';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SummaryCard } from '@/components/ui/SummaryCard';
+import { TaskProgress } from '@/components/ui/TaskProgress';
 import { Text } from '@/components/ui/Text';
 import { useImportBackup } from '@/hooks/backup/useImportBackup';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -23,17 +23,11 @@ export function ImportBackupScreen({ navigation }: ScreenProps<'ImportBackup'>) 
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          overline={t('backup.overline')}
-          title={t('settings.importBackup')}
-          onBack={navigation.goBack}
-        />
-      }
+      header={<ScreenHeader title={t('settings.importBackup')} onBack={navigation.goBack} />}
       footer={
         <BottomActionBar direction="row">
           {progress !== null ? (
-            <BulkProgress
+            <TaskProgress
               label={t('backup.import.running')}
               progress={progress}
               onStop={restore.stopRestore}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { BulkProgress } from '@/components/bulk/BulkProgress';
 import { PeriodTotalsCard } from '@/components/exports/PeriodTotalsCard';
 import { ZipContents } from '@/components/exports/ZipContents';
 import { ShortDisclaimer } from '@/components/legal/ShortDisclaimer';
@@ -13,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TaskProgress } from '@/components/ui/TaskProgress';
 import { useAccountantExport } from '@/hooks/exports/useAccountantExport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatPeriod } from '@/lib/periods';
@@ -36,7 +36,7 @@ export function AccountantExportScreen({ navigation }: ScreenProps<'AccountantEx
       footer={
         <BottomActionBar direction="row">
           {runningExport ? (
-            <BulkProgress
+            <TaskProgress
               label={t('exports.accountant.preparing', {
                 period: formatPeriod(runningExport.period, t, formatters),
               })}

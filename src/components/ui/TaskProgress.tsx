@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../ui/Button';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
+import { Skeleton, SkeletonBlock } from './Skeleton';
+import { Text } from './Text';
 
-export interface BulkProgressProps {
+export interface TaskProgressProps {
   label: string;
   /** Absent for a task that reports no steps. */
   progress?: number;
   onStop?: () => void;
 }
 
-export function BulkProgress({ label, progress, onStop }: BulkProgressProps) {
+/** The content of a row BottomActionBar while a long task runs. */
+export function TaskProgress({ label, progress, onStop }: TaskProgressProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -27,7 +28,7 @@ export function BulkProgress({ label, progress, onStop }: BulkProgressProps) {
           <ProgressBar progress={progress} accessibilityLabel={label} />
         )}
       </View>
-      {onStop && <Button isCompact variant="secondary" label={t('bulk.stop')} onPress={onStop} />}
+      {onStop && <Button isCompact variant="secondary" label={t('common.stop')} onPress={onStop} />}
     </>
   );
 }

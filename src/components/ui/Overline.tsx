@@ -1,0 +1,18 @@
+import { Text, type TextProps } from './Text';
+import { useTextLayout } from './useTextLayout';
+
+const CONDENSED_STYLE = { letterSpacing: 0.4 };
+
+/** An overline for a confined space. It tightens its tracking before it has to wrap. */
+export function Overline(props: Pick<TextProps, 'children' | 'numberOfLines'>) {
+  const { isNarrow } = useTextLayout();
+  return (
+    <Text
+      variant="overline"
+      tone="secondary"
+      maxFontSizeMultiplier={1.4}
+      style={isNarrow && CONDENSED_STYLE}
+      {...props}
+    />
+  );
+}
