@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
-import type { AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { captureAppState } from '../../../test/support/phone';
 import { launchApp, renderApp } from '../../../test/support/render-app';
@@ -54,6 +54,18 @@ it('does not lock around a picker', async () => {
 
   expect(screen.getByRole('button', { name: 'Import files' })).toBeVisible();
   expect(platform.appLock.promptMessages).toHaveLength(1);
+});
+
+it('locks an activity that resumes after the timeout, before the app mounts again', async () => {
+  const { platform, changeAppState } = await renderUnlockedApp();
+  await changeAppState('background');
+  screen.unmount();
+  platform.clock.setNow(addMinutes(TEST_NOW, 2));
+  AppState.currentState = 'active';
+
+  await launchApp(platform);
+
+  expect(await screen.findByText('Faldone is locked')).toBeVisible();
 });
 
 it('puts an open sheet out of reach', async () => {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState, Keyboard } from 'react-native';
+import { AppState, Keyboard, type AppStateStatus } from 'react-native';
 import { useStore } from 'zustand';
 
 import { usePreference, useRootServices } from '../useServices';
@@ -13,10 +13,13 @@ export function useAppLock() {
 
   useEffect(() => {
     // `inactive` is ignored: iOS reports it for Face ID, Control Center and permission alerts.
-    const subscription = AppState.addEventListener('change', (state) => {
+    function handleAppState(state: AppStateStatus) {
       if (state === 'background') appLockService.handleBackground();
       if (state === 'active') void appLockService.handleForeground();
-    });
+    }
+    // Android can recreate the activity in a running process, and resume it before this mounts.
+    handleAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', handleAppState);
     return () => subscription.remove();
   }, [appLockService]);
 

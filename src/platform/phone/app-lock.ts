@@ -10,15 +10,15 @@ export const phoneAppLock: AppLock = {
   // `isEnrolledAsync` ignores passcodes.
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
   authenticate: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
-  setAppSwitcherProtection(isEnabled) {
+  async setAppSwitcherProtection(isEnabled) {
     if (Platform.OS === 'ios') {
       return isEnabled
         ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : ScreenCapture.disableAppSwitcherProtectionAsync();
     }
-    // Android has one flag for the app switcher and for screenshots.
-    return isEnabled
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync();
+    // Android has one flag for the app switcher and for screenshots. A recreated activity loses it,
+    // and the library sets it again only after it has been cleared.
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
   },
 };
