@@ -1,7 +1,8 @@
 import { toPromise } from '@/lib/to-promise';
-import type { Device, HapticFeedback } from '@/platform/device';
+import type { AppearanceSetting, Device, HapticFeedback } from '@/platform/device';
 
 export interface FakeDevice extends Device {
+  appearance: AppearanceSetting;
   languageCodes: string[];
   isOnline: boolean;
   canOpenUrls: boolean;
@@ -14,6 +15,7 @@ export interface FakeDevice extends Device {
 export function createFakeDevice(): FakeDevice {
   const device: FakeDevice = {
     appVersion: '1.0.0',
+    appearance: 'system',
     languageCodes: ['en'],
     isOnline: true,
     canOpenUrls: true,
@@ -28,6 +30,9 @@ export function createFakeDevice(): FakeDevice {
       }),
     playHaptic(feedback) {
       device.playedHaptics.push(feedback);
+    },
+    setAppearance(appearance) {
+      device.appearance = appearance;
     },
     isConnected: () => Promise.resolve(device.isOnline),
     openUrl: (url) =>

@@ -10,3 +10,12 @@ it('switches between the three tabs', async () => {
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('Calendar');
 });
+
+it('passes the appearance setting to the system', async () => {
+  const services = await createTestServices();
+  await services.preferenceService.updatePreferences({ appearance: 'dark' });
+
+  await renderApp(services);
+
+  expect(services.platform.device.appearance).toBe('dark');
+});

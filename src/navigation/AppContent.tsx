@@ -8,6 +8,7 @@ import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { useTheme } from '@/components/ui/useTheme';
 import { useArchiveQueryClient } from '@/hooks/useArchiveQueryClient';
 import { ServicesContext, usePreference } from '@/hooks/useServices';
+import { useSystemAppearance } from '@/hooks/useSystemAppearance';
 import type { ArchiveState } from '@/services/archive/archive.service';
 import { hasAcceptedDisclaimer } from '@/services/legal/disclaimer';
 import { resetArchiveStores } from '@/store/archive-store';
@@ -24,6 +25,7 @@ interface AppContentProps {
 function ThemedNavigation({ archive, navigationRef }: AppContentProps) {
   const { navigationTheme } = useTheme();
   const stage = getAppStage(archive, usePreference(hasAcceptedDisclaimer));
+  useSystemAppearance();
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <RootNavigator stage={stage} />

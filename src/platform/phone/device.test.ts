@@ -1,4 +1,4 @@
-import { Linking, NativeModules } from 'react-native';
+import { Appearance, Linking, NativeModules } from 'react-native';
 
 import { createDevice } from './device';
 
@@ -33,6 +33,17 @@ it.each([
   setConnectionState(state);
 
   expect(await createDevice().isConnected()).toBe(isExpected);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('applies the appearance %s as the colour scheme %s', (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  createDevice().setAppearance(appearance, '#090C10');
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });
 
 it('resolves false when no app opens a URL', async () => {

@@ -3,7 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, Linking } from 'react-native';
 
 import type { Device, HapticFeedback } from '../device';
 
@@ -25,6 +26,11 @@ export function createDevice(): Device {
     playHaptic(feedback) {
       // A device without a vibrator rejects.
       HAPTIC_PLAYERS[feedback]().catch(() => undefined);
+    },
+    setAppearance(appearance, backgroundColor) {
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+      // Android rejects while it has no activity, and the next activity mounts the app again.
+      setBackgroundColorAsync(backgroundColor).catch(() => undefined);
     },
     // An unknown state counts as connected, so that the caller's own attempt decides.
     isConnected: async () => (await NetInfo.refresh()).isConnected !== false,
