@@ -21,3 +21,12 @@ export function fromBinaryString(text: BinaryString): Bytes {
   for (let index = 0; index < text.length; index++) bytes[index] = text.charCodeAt(index);
   return bytes;
 }
+
+/** Returns null when `base64` is not valid base64. */
+export function decodeBase64(base64: string): Bytes | null {
+  try {
+    return fromBinaryString(atob(base64));
+  } catch {
+    return null;
+  }
+}

@@ -1,4 +1,5 @@
 import { type BinaryString, fromBinaryString } from '@/lib/binary-string';
+import { createBoundedCache } from '@/lib/bounded-cache';
 import type { Bytes } from '@/lib/bytes';
 
 import { readSignatureAlgorithm, type SignatureAlgorithm } from './algorithms';
@@ -17,7 +18,6 @@ import {
   parseAsn1,
 } from './asn1';
 import { createMalformedError, readChildren, readElement, requireTag, TAG } from './ber';
-import { createBoundedCache } from './bounded-cache';
 import type { CertificateSummary } from './cades.types';
 import {
   type DistinguishedName,

@@ -1,11 +1,11 @@
 import { type BinaryString, fromBinaryString, toBinaryString } from '@/lib/binary-string';
+import { createBoundedCache } from '@/lib/bounded-cache';
 import type { Bytes } from '@/lib/bytes';
 import type { Subtle } from '@/platform/cryptography';
 
 import type { SignatureAlgorithm } from './algorithms';
 import { getChildren, getOid, getPrimitive, hasType, parseAsn1 } from './asn1';
 import { readOrNull } from './ber';
-import { createBoundedCache } from './bounded-cache';
 import { OID } from './oids';
 
 export type Verification = 'verified' | 'mismatch' | 'unsupported';

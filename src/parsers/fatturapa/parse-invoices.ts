@@ -1,4 +1,4 @@
-import { decodeBase64 } from '@/lib/base64';
+import { decodeBase64 } from '@/lib/binary-string';
 import type { Bytes } from '@/lib/bytes';
 import type { IsoTimestamp } from '@/lib/dates';
 
