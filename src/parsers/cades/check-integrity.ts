@@ -5,7 +5,7 @@ import type { Subtle } from '@/platform/cryptography';
 import type { HashName } from './algorithms';
 import type { SignatureProblem } from './cades.types';
 import type { Certificate } from './certificate';
-import type { CertificateBinding } from './signed-attributes';
+import { type CertificateBinding, isSignedAttributeSet } from './signed-attributes';
 import type { SignerInfo } from './signer-info';
 import { type Verification, verifySignature } from './verify-signature';
 
@@ -38,7 +38,9 @@ async function checkContent(
     return 'malformed-signer';
   }
   if (!bytes) return 'detached-content';
-  if (!signedAttributes) return null;
+  // Anyone can move a signer's attributes into the content: the signature then verifies over
+  // content that was never signed (draft-ietf-lamps-cms-euf-cma-signeddata).
+  if (!signedAttributes) return isSignedAttributeSet(bytes) ? 'malformed-signer' : null;
   if (!hash) return 'unsupported-algorithm';
   const digest = digests.get(hash) ?? (await computeDigest(subtle, hash, bytes));
   digests.set(hash, digest);

@@ -133,6 +133,18 @@ describe('a damaged envelope', () => {
     expect(report).toMatchObject({ status: 'invalid', problems: ['malformed-signer'] });
   });
 
+  it("is invalid when a signer's attributes are presented as the content", async () => {
+    const [signerInfo] = readSignerSection(await buildEnvelope(CONTENT)).signerInfos;
+    const attributes = readChildren(signerInfo, TAG.sequence)[3].encoded;
+    const content = Uint8Array.from([TAG.set, ...attributes.subarray(1)]);
+
+    const { report } = await openTestEnvelope(
+      await buildEnvelope(content, { signedAttributes: 'none' }),
+    );
+
+    expect(report).toMatchObject({ status: 'invalid', problems: ['malformed-signer'] });
+  });
+
   it('fails with neither content nor a signer', async () => {
     const envelope = await buildEnvelope(CONTENT, { isDetached: true, signers: [] });
 

@@ -12,7 +12,7 @@ import {
   getTime,
   hasType,
 } from './asn1';
-import { type BerElement, createMalformedError, TAG } from './ber';
+import { type BerElement, createMalformedError, readElement, readOrNull, TAG } from './ber';
 import { OID } from './oids';
 
 /** The ESS attribute that ties a signature to one certificate, not merely to its key. */
@@ -87,4 +87,11 @@ export function readSignedAttributes(element: BerElement): SignedAttributes {
     storedEncoding: retagAsSet(element.encoded),
     encodeSorted: () => encodeSorted(attributeSet),
   };
+}
+
+/** Whether `bytes` are what a signer with signed attributes would have signed. */
+export function isSignedAttributeSet(bytes: Bytes): boolean {
+  return (
+    bytes[0] === TAG.set && readOrNull(() => readSignedAttributes(readElement(bytes))) !== null
+  );
 }
