@@ -14,6 +14,7 @@ export type ParseErrorCode =
   | 'zip-password-protected'
   | 'zip-unsupported-compression'
   | 'zip-entry-corrupt'
+  | 'too-many-entries'
   | 'file-too-large';
 
 export class ParseError extends CodedError<ParseErrorCode> {}

@@ -1,3 +1,4 @@
+import { MAX_ENTRIES_PER_BATCH } from '@/constants/limits';
 import type { Bytes } from '@/lib/bytes';
 import { createTimeSlicer } from '@/lib/scheduling';
 
@@ -25,6 +26,8 @@ export interface DirectoryRecord {
 const MAX_COMMENT_LENGTH = 0xffff;
 const ENCRYPTED_FLAG = 0x1;
 const RECORDS_PER_STEP = 200;
+/** Leaves each entry a directory, and both their `__MACOSX` counterparts. */
+const MAX_RECORD_COUNT = 4 * MAX_ENTRIES_PER_BATCH;
 
 function readUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
@@ -102,6 +105,12 @@ export async function readCentralDirectory(archive: Bytes): Promise<DirectoryRec
   try {
     const { start, end } = locateDirectory(view);
     for (let offset = start; offset < end;) {
+      if (records.length === MAX_RECORD_COUNT) {
+        throw new ParseError(
+          'too-many-entries',
+          `directory exceeds MAX_RECORD_COUNT ${MAX_RECORD_COUNT}`,
+        );
+      }
       const { record, nextOffset } = readRecord(archive, view, offset);
       records.push(record);
       offset = nextOffset;

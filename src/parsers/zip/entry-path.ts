@@ -1,11 +1,14 @@
-/** Code page 437 from 0x80 to 0xFF. The Encoding Standard, and so TextDecoder, omits it. */
-const CP437_UPPER_HALF =
-  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑªº¿⌐¬½¼¡«»░▒▓│┤╡╢╖╕╣║╗╝╜╛┐' +
-  '└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00a0';
+/**
+ * Code page 850 from 0x80 to 0xFF, in which Italian Windows writes names. The format's own 437 has
+ * the same small letters but lacks `À` and `È`. The Encoding Standard, and so TextDecoder, omits both.
+ */
+const CP850_UPPER_HALF =
+  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜø£Ø×ƒáíóúñÑªº¿®¬½¼¡«»░▒▓│┤ÁÂÀ©╣║╗╝¢¥┐' +
+  '└┴┬├─┼ãÃ╚╔╩╦╠═╬¤ðÐÊËÈıÍÎÏ┘┌█▄¦Ì▀ÓßÔÒõÕµþÞÚÛÙýÝ¯´\u00ad±‗¾¶§÷¸°¨·¹³²■\u00a0';
 
-function decodeCp437(bytes: Uint8Array): string {
+function decodeCp850(bytes: Uint8Array): string {
   return Array.from(bytes, (byte) =>
-    byte < 0x80 ? String.fromCharCode(byte) : CP437_UPPER_HALF.charAt(byte - 0x80),
+    byte < 0x80 ? String.fromCharCode(byte) : CP850_UPPER_HALF.charAt(byte - 0x80),
   ).join('');
 }
 
@@ -15,6 +18,6 @@ function decodeCp437(bytes: Uint8Array): string {
  */
 export function decodeEntryPath(bytes: Uint8Array): string {
   const utf8Path = new TextDecoder().decode(bytes);
-  const path = utf8Path.includes('\ufffd') ? decodeCp437(bytes) : utf8Path;
+  const path = utf8Path.includes('\ufffd') ? decodeCp850(bytes) : utf8Path;
   return path.replace(/\\/g, '/');
 }

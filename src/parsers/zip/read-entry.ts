@@ -15,8 +15,11 @@ declare module 'jszip' {
   }
 }
 
+/** Deflate adds a few bytes a block to data that it cannot compress, so this is a wide margin. */
+const getMaxCompressedSize = (size: number) => 2 * size + 1024;
+
 function assertReadable(record: DirectoryRecord, maxSize: number): void {
-  const { compressionMethod, size } = record;
+  const { compressionMethod, compressedSize, size } = record;
   if (record.isEncrypted) {
     throw new ParseError('zip-password-protected', 'entry is encrypted');
   }
@@ -28,6 +31,13 @@ function assertReadable(record: DirectoryRecord, maxSize: number): void {
   }
   if (size > maxSize) {
     throw new ParseError('file-too-large', `entry size ${size} exceeds maxSize ${maxSize}`);
+  }
+  // The batch limit counts declared sizes, so an understated one must not buy unbounded work.
+  if (compressedSize > getMaxCompressedSize(size)) {
+    throw new ParseError(
+      'zip-entry-corrupt',
+      `compressedSize ${compressedSize} cannot inflate to size ${size}`,
+    );
   }
 }
 

@@ -16,7 +16,6 @@ export type ImportReason =
   | 'zip-empty'
   | 'zip-too-deep'
   | 'container-too-deep'
-  | 'too-many-entries'
   | 'batch-too-large'
   | 'storage-failed'
   | 'conflicting-copy';
