@@ -18,6 +18,14 @@ const prependMarkup = (name: string, markup: string): SourceEdit => [
 ];
 
 describe('totals', () => {
+  it('fails when the VAT would come from an unreadable line rate', () => {
+    const edits = [removeElements('DatiRiepilogo'), setElementText('AliquotaIVA', '22%')];
+
+    expect(() => getAmounts({ statedTotal: null }, ...edits)).toThrow(
+      expect.objectContaining({ code: 'invoice-unreadable-amount' }),
+    );
+  });
+
   it('uses taxable + VAT when no total is stated', () => {
     expect(getAmounts({ statedTotal: null })).toMatchObject({
       taxableCents: 10000,

@@ -22,7 +22,9 @@ function computeLineTotal(line: XmlElement): Decimal {
   return applyAdjustments(unitPrice, readAdjustments(line)).times(quantity).toFixed(2);
 }
 
-function readLine(line: XmlElement, index: number): InvoiceLine {
+function readLine(line: XmlElement, index: number, hasVatSummary: boolean): InvoiceLine {
+  // Without a summary the rate gives the invoice's VAT.
+  const readRate = hasVatSummary ? readDisplayDecimal : readDecimal;
   const lineNumber = Number(getText(line, 'NumeroLinea'));
   return {
     lineNumber: Number.isSafeInteger(lineNumber) && lineNumber > 0 ? lineNumber : index + 1,
@@ -31,7 +33,7 @@ function readLine(line: XmlElement, index: number): InvoiceLine {
     unit: getText(line, 'UnitaMisura'),
     unitPrice: readDisplayDecimal(line, 'PrezzoUnitario'),
     adjustments: readAdjustments(line),
-    vatRate: readDisplayDecimal(line, 'AliquotaIVA'),
+    vatRate: readRate(line, 'AliquotaIVA'),
     vatNature: readCode(line, 'Natura'),
     total: readDecimal(line, 'PrezzoTotale') ?? computeLineTotal(line),
   };
@@ -66,7 +68,9 @@ export function readOrdinaryGoods(body: XmlElement): GoodsAndServices {
     new Big(0),
   );
   return {
-    lines: getRows('DettaglioLinee').map(readLine),
+    lines: getRows('DettaglioLinee').map((line, index) =>
+      readLine(line, index, summaryRows.length > 0),
+    ),
     vatSummary: summaryRows.map(readSummaryRow),
     summaryRoundingCents: toCents(rounding),
   };

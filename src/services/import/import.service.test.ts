@@ -34,6 +34,7 @@ describe('type detection', () => {
   it.each([
     ['plain text', async () => encodeText('A shopping list'), 'unsupported-type'],
     ['unrelated XML', async () => encodeText('<catalogue/>'), 'unrelated-xml'],
+    ['XML with an accented root', async () => encodeText('<città/>'), 'unrelated-xml'],
     ['an office file', () => buildZip({ '[Content_Types].xml': '<Types/>' }), 'unsupported-type'],
   ])('reports %s as unsupported', async (_, buildBytes, reason) => {
     const result = await importFile(await createTestServices(), 'file', await buildBytes());

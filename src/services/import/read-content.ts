@@ -64,8 +64,8 @@ function isPdf(bytes: Bytes): boolean {
 }
 
 function readXml(bytes: Bytes): FileContent {
-  const rootName = readXmlRootName(bytes);
-  if (rootName !== null && !isInvoiceRoot(rootName) && !isSdiRoot(rootName)) {
+  const rootName = readXmlRootName(bytes) ?? parseXml(bytes).rootName;
+  if (!isInvoiceRoot(rootName) && !isSdiRoot(rootName)) {
     return { type: 'unsupported', reason: 'unrelated-xml' };
   }
   const xml = parseXml(bytes);
