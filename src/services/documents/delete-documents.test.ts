@@ -35,7 +35,9 @@ it('counts the documents that go with a parent', async () => {
   const email = buildEmailWith(firstInvoice, await buildEnvelope(secondInvoice));
   const { documentIds } = await importFile(services, 'mail.eml', email);
 
-  expect(await services.documentService.countDependents(documentIds)).toBe(2);
+  expect(await services.documentService.previewDeletion(documentIds)).toMatchObject({
+    dependentCount: 2,
+  });
 });
 
 it('deletes the children of an email and their originals', async () => {
@@ -127,4 +129,47 @@ it('removes the badge of an invoice whose envelope goes with an email', async ()
   await services.documentService.deleteDocuments(documentIds);
 
   expect((await services.documentService.getDocument(invoiceId)).signatureStatus).toBe('none');
+});
+
+it.each([
+  ['an envelope', (receipt) => buildEnvelope(receipt)],
+  ['an inner ZIP', (receipt) => buildZip({ 'receipt.xml': receipt })],
+])('deletes a ZIP that is left with an unmatched receipt in %s', async (_, wrapReceipt) => {
+  const services = await createTestServices();
+  const zip = await buildZip({
+    '1.xml': firstInvoice,
+    wrapped: await wrapReceipt(buildSdiReceiptBytes()),
+  });
+  const { entries } = await importFile(services, 'a.zip', zip);
+
+  await services.documentService.deleteDocuments(entries[0].documentIds);
+
+  expect([await countRows(services, 'documents'), countOriginalFiles(services)]).toEqual([0, 0]);
+});
+
+it('deletes a signed ZIP with its last invoice', async () => {
+  const services = await createTestServices();
+  const envelope = await buildEnvelope(await buildZip({ '1.xml': firstInvoice }));
+  const { entries } = await importFile(services, 'a.zip.p7m', envelope);
+
+  await services.documentService.deleteDocuments(entries[0].documentIds);
+
+  expect([await countRows(services, 'documents'), countOriginalFiles(services)]).toEqual([0, 0]);
+});
+
+it('runs as many statements for several signed invoices as for one', async () => {
+  const services = await createTestServices();
+  const invoiceIds = [];
+  for (const number of ['1', '2', '3', '4']) {
+    const envelope = await buildEnvelope(buildInvoiceBytes({ number }));
+    invoiceIds.push(...(await importFile(services, 'a.xml.p7m', envelope)).documentIds);
+  }
+  async function countStatements(documentIds) {
+    let statementCount = 0;
+    services.platform.sqlite.beforeStatement = () => void (statementCount += 1);
+    await services.documentService.deleteDocuments(documentIds);
+    return statementCount;
+  }
+
+  expect(await countStatements(invoiceIds.slice(1))).toBe(await countStatements([invoiceIds[0]]));
 });

@@ -1,6 +1,8 @@
 import type { SqlExecutor } from '@/database/database';
 import { JSON_LIST, selectIds } from '@/database/sql';
 
+import { INVOICE_IDS_OF_MESSAGE } from '../sdi/sdi.repository';
+
 /** Returns the documents with everything they contain and the conflicting copies of each invoice. */
 export function listIdsWithDependents(executor: SqlExecutor, documentIds: readonly number[]) {
   return selectIds(
@@ -44,37 +46,31 @@ export async function countDeletedItems(
   return counts;
 }
 
-/** Returns the envelopes and ZIPs without a row of their own that directly hold any of the documents. */
-export function listUnlistedContainerIds(executor: SqlExecutor, documentIds: readonly number[]) {
+/** Returns the envelopes and ZIPs that directly hold any of the documents. */
+export function listEnvelopeAndZipIds(executor: SqlExecutor, documentIds: readonly number[]) {
   const idsJson = JSON.stringify(documentIds);
   return selectIds(
     executor,
-    `SELECT id FROM documents WHERE NOT is_listed AND id IN (
+    `SELECT id FROM documents WHERE format IN ('envelope', 'zip') AND id IN (
        SELECT parent_id FROM documents WHERE id IN ${JSON_LIST}
        UNION SELECT container_id FROM document_links WHERE document_id IN ${JSON_LIST})`,
     [idsJson, idsJson],
   );
 }
 
-export function listChildSdiMessageIds(executor: SqlExecutor, containerId: number) {
+/** Returns those of `containerIds` that hold, at any depth, only SdI messages without an invoice. */
+export function listEmptyContainerIds(executor: SqlExecutor, containerIds: readonly number[]) {
   return selectIds(
     executor,
-    "SELECT id FROM documents WHERE parent_id = ? AND format = 'sdi-message'",
-    [containerId],
-  );
-}
-
-/** Returns those of `containerIds` that hold nothing besides SdI messages. */
-export function listContainerIdsWithoutDocuments(
-  executor: SqlExecutor,
-  containerIds: readonly number[],
-) {
-  return selectIds(
-    executor,
-    `SELECT id FROM documents AS container WHERE id IN ${JSON_LIST}
-       AND NOT EXISTS (
-         SELECT 1 FROM documents WHERE parent_id = container.id AND format <> 'sdi-message')
-       AND NOT EXISTS (SELECT 1 FROM document_links WHERE container_id = container.id)`,
+    `SELECT id FROM documents AS container WHERE id IN ${JSON_LIST} AND NOT EXISTS (
+       WITH RECURSIVE contents (id) AS (
+         SELECT container.id
+         UNION SELECT documents.id FROM contents CROSS JOIN documents ON parent_id = contents.id
+         UNION SELECT document_id FROM contents CROSS JOIN document_links ON container_id = contents.id)
+       SELECT 1 FROM contents CROSS JOIN documents USING (id)
+       LEFT JOIN sdi_messages AS message ON message.document_id = contents.id
+       WHERE contents.id <> container.id AND (
+         is_listed OR format IN ('invoice-copy', 'file') OR EXISTS (${INVOICE_IDS_OF_MESSAGE})))`,
     [JSON.stringify(containerIds)],
   );
 }

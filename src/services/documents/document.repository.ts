@@ -123,30 +123,58 @@ export async function requireDocument(executor: SqlExecutor, documentId: number)
   return document;
 }
 
+type ExistingDocument = Pick<StoredDocument, 'id' | 'importedAt' | 'signatureStatus'>;
+
+const SELECT_EXISTING =
+  'SELECT id, imported_at AS importedAt, signature_status AS signatureStatus FROM documents';
+
 export async function findDocumentByOriginal(
   executor: SqlExecutor,
   originalId: number | null,
   format: DocumentFormat,
 ) {
   if (originalId === null) return null;
-  return executor.getFirst<Pick<StoredDocument, 'id' | 'importedAt' | 'signatureStatus'>>(
-    `SELECT id, imported_at AS importedAt, signature_status AS signatureStatus FROM documents
-     WHERE original_id = ? AND format = ? ORDER BY id LIMIT 1`,
+  return executor.getFirst<ExistingDocument>(
+    `${SELECT_EXISTING} WHERE original_id = ? AND format = ? ORDER BY id LIMIT 1`,
     [originalId, format],
   );
 }
 
-/** Records that the container holds another copy of each document. */
+export function findChild(executor: SqlExecutor, parentId: number | null) {
+  return executor.getFirst<ExistingDocument>(`${SELECT_EXISTING} WHERE parent_id = ? LIMIT 1`, [
+    parentId,
+  ]);
+}
+
+/**
+ * Records that the container holds another copy of each document, found in `holderId`: the
+ * container itself or a ZIP inside it. A child of either needs no link.
+ */
 export async function linkDocuments(
   executor: SqlExecutor,
-  containerId: number,
+  { containerId, holderId }: { containerId: number; holderId: number },
   documentIds: readonly number[],
 ): Promise<void> {
   await executor.run(
     `INSERT OR IGNORE INTO document_links (container_id, document_id)
-     SELECT ?, id FROM documents WHERE id IN ${JSON_LIST} AND parent_id IS NOT ?`,
-    [containerId, JSON.stringify(documentIds), containerId],
+     SELECT ?, id FROM documents WHERE id IN ${JSON_LIST} AND parent_id IS NOT ? AND parent_id IS NOT ?`,
+    [containerId, JSON.stringify(documentIds), containerId, holderId],
   );
+}
+
+/** Gives each of two documents the links of the other. */
+export async function swapLinks(executor: SqlExecutor, firstId: number, secondId: number) {
+  const links = await executor.getAll<{ containerId: number; documentId: number }>(
+    `DELETE FROM document_links WHERE document_id IN (?, ?)
+     RETURNING container_id AS containerId, document_id AS documentId`,
+    [firstId, secondId],
+  );
+  for (const { containerId, documentId } of links) {
+    await insertRow(executor, 'document_links', {
+      container_id: containerId,
+      document_id: documentId === firstId ? secondId : firstId,
+    });
+  }
 }
 
 /** Returns what a container holds: its children and the documents it links to. */

@@ -111,7 +111,11 @@ export async function commitDuplicates(
   const container = findLinkingContainer(parent);
   if (!container && !work) return;
   await commitInContainer(batch, container, [], async (transaction) => {
-    if (container?.documentId) await linkDocuments(transaction, container.documentId, documentIds);
+    if (container?.documentId) {
+      const containerId = container.documentId;
+      const holderId = parent?.documentId ?? containerId;
+      await linkDocuments(transaction, { containerId, holderId }, documentIds);
+    }
     await work?.(transaction);
   });
 }

@@ -136,9 +136,21 @@ describe('an email', () => {
       buildEmailWith('1.xml', firstInvoice),
     );
 
-    expect(await services.documentService.listContents(documentIds[0])).toMatchObject([
-      { id: invoiceId },
-    ]);
+    expect(await services.documentService.listContents(documentIds[0])).toMatchObject({
+      documents: [{ id: invoiceId }],
+    });
+  });
+
+  it('shows only the attached ZIP after it is imported again', async () => {
+    const services = await createTestServices();
+    const email = buildEmailWith('a.zip', await buildZip({ '1.xml': firstInvoice }));
+    await importFile(services, 'mail.eml', email);
+
+    const { documentIds } = await importFile(services, 'mail.eml', email);
+
+    expect(await services.documentService.listContents(documentIds[0])).toMatchObject({
+      documents: [{ fileName: 'a.zip' }],
+    });
   });
 
   it('keeps an unreadable attachment as a plain file and reports its cause', async () => {

@@ -123,7 +123,7 @@ describe('any other envelope', () => {
 
     const { envelopeId } = await importEnvelope(services, buildPdf(), {}, 'contract.P7M');
 
-    expect(await services.documentService.listContents(envelopeId)).toMatchObject([
+    expect((await services.documentService.listContents(envelopeId)).documents).toMatchObject([
       { fileName: 'contract.pdf' },
     ]);
   });
@@ -135,7 +135,18 @@ describe('any other envelope', () => {
 
     await services.documentService.deleteDocuments(documentIds);
 
-    expect(await services.documentService.listContents(envelopeId)).toHaveLength(1);
+    expect((await services.documentService.listContents(envelopeId)).documents).toHaveLength(1);
+  });
+
+  it('still holds one file when it is imported again beside a separate copy', async () => {
+    const services = await createTestServices();
+    const envelope = await buildEnvelope(buildPdf());
+    await importFile(services, 'contract.pdf', buildPdf());
+    await importFile(services, 'a.p7m', envelope);
+
+    const { envelopeId } = await importFile(services, 'a.p7m', envelope);
+
+    expect((await services.documentService.listContents(envelopeId)).totalCount).toBe(1);
   });
 
   it('is a duplicate the second time', async () => {

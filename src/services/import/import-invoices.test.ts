@@ -84,6 +84,16 @@ describe('a file with several bodies', () => {
     expect([result.documentIds.length, countOriginalFiles(services)]).toEqual([2, 1]);
   });
 
+  it('reads the stored file once to compare all the bodies of a copy', async () => {
+    const services = await createTestServices();
+    await importFile(services, 'lot.xml', bytes);
+    const readFile = jest.spyOn(services.platform.files.persistent, 'read');
+
+    await importFile(services, 'copy.xml', Uint8Array.from([...bytes, 0x0a]));
+
+    expect(readFile).toHaveBeenCalledTimes(1);
+  });
+
   it('restores a deleted body when it is imported again', async () => {
     const services = await createTestServices();
     const { documentIds } = await importFile(services, 'lot.xml', bytes);

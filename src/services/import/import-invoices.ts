@@ -1,12 +1,15 @@
 import type { SqlExecutor } from '@/database/database';
 import { removeDuplicates } from '@/lib/arrays';
+import { createBoundedCache } from '@/lib/bounded-cache';
+import type { ParsedInvoice } from '@/parsers/fatturapa/fatturapa.types';
+import { parseInvoices } from '@/parsers/fatturapa/parse-invoices';
 
 import { insertDocument, requireDocument } from '../documents/document.repository';
 import type { DocumentSource } from '../documents/document.types';
 import { findCopyByOriginal, saveCopy } from '../invoices/invoice-copy.repository';
 import { findInvoiceByIdentity } from '../invoices/invoice.repository';
 import type { InvoiceBody } from '../invoices/invoice.types';
-import { readStoredBody } from '../invoices/read-stored-body';
+import { readStoredXml } from '../invoices/read-stored-body';
 import { storeInvoice } from '../invoices/store-invoice';
 import { addTransmissionKeys } from '../sdi/sdi.repository';
 import { toNameKey } from '../sdi/transmission-keys';
@@ -30,10 +33,13 @@ interface BodyOutcome {
   storedDocumentId: number | null;
 }
 
+type StoredInvoicesCache = ReturnType<typeof createBoundedCache<Promise<ParsedInvoice[]>>>;
+
 async function matchBody(
   batch: ImportBatch,
   file: HashedFile,
   body: InvoiceBody,
+  getCachedInvoices: StoredInvoicesCache,
 ): Promise<BodyMatch> {
   const stored = await findInvoiceByIdentity(batch.database, body.invoice);
   if (!stored) return { type: 'new' };
@@ -45,8 +51,10 @@ async function matchBody(
   const copy = await findCopyByOriginal(batch.database, file.originalId, body.bodyIndex);
   if (copy) return { type: 'duplicate', invoiceId, documentId: copy.documentId };
 
-  const storedBody = await readStoredBody(batch, invoiceId, stored.bodyIndex);
-  return JSON.stringify(storedBody.invoice) === JSON.stringify(body.invoice)
+  const storedInvoices = await getCachedInvoices(String(stored.originalId), async () =>
+    parseInvoices(await readStoredXml(batch, invoiceId)),
+  );
+  return JSON.stringify(storedInvoices[stored.bodyIndex]) === JSON.stringify(body.invoice)
     ? { type: 'duplicate', invoiceId, documentId: invoiceId }
     : { type: 'conflict', invoiceId };
 }
@@ -72,11 +80,10 @@ async function storeCopy(
 async function importBody(
   batch: ImportBatch,
   file: HashedFile,
-  body: InvoiceBody,
+  { body, match }: { body: InvoiceBody; match: BodyMatch },
   { layers }: InvoicesContent,
   parent: Container | null,
 ): Promise<BodyOutcome> {
-  const match = await matchBody(batch, file, body);
   const isInEnvelope = parent?.format === 'envelope';
   const transmittedFile = isInEnvelope ? parent.file : file;
   const transmissionKeys = [toNameKey(transmittedFile.name), transmittedFile.hash];
@@ -113,8 +120,11 @@ export async function importInvoices(
   parent: Container | null,
 ): Promise<ImportResult> {
   const outcomes: BodyOutcome[] = [];
+  // The bodies of a copy all compare with one stored file, which is then parsed once.
+  const getCachedInvoices: StoredInvoicesCache = createBoundedCache(1);
   for (const body of content.bodies) {
-    outcomes.push(await importBody(batch, file, body, content, parent));
+    const match = await matchBody(batch, file, body, getCachedInvoices);
+    outcomes.push(await importBody(batch, file, { body, match }, content, parent));
     await batch.yieldWhenDue();
   }
 

@@ -2,9 +2,9 @@ import type { SqlExecutor } from '@/database/database';
 import type { SdiMessage } from '@/parsers/sdi/sdi.types';
 
 import {
+  findChild,
   findDocumentByOriginal,
   insertDocument,
-  listContents,
 } from '../documents/document.repository';
 import type { DocumentSource } from '../documents/document.types';
 import { insertSdiMessage } from '../sdi/sdi.repository';
@@ -23,15 +23,11 @@ interface PlainFile {
   parent: Container | null;
 }
 
-async function findExisting(batch: ImportBatch, { file, format, parent }: PlainFile) {
+function findExisting(batch: ImportBatch, { file, format, parent }: PlainFile) {
   // An envelope keeps its own document for its content, so deleting another copy never empties it.
-  if (parent?.format === 'envelope' && format === 'file') {
-    const isStored =
-      parent.documentId !== null &&
-      (await listContents(batch.database, parent.documentId)).length > 0;
-    if (!isStored) return null;
-  }
-  return findDocumentByOriginal(batch.database, file.originalId, format);
+  return parent?.format === 'envelope' && format === 'file'
+    ? findChild(batch.database, parent.documentId)
+    : findDocumentByOriginal(batch.database, file.originalId, format);
 }
 
 async function importOnce(

@@ -1,6 +1,11 @@
 import type { SqlExecutor } from '@/database/database';
 
-import { requireDocument, updateListing, updateSource } from '../documents/document.repository';
+import {
+  requireDocument,
+  swapLinks,
+  updateListing,
+  updateSource,
+} from '../documents/document.repository';
 import { ownVatIdSetting } from '../own-id/own-id.repository';
 import { listLedgers } from '../payments/payment.repository';
 import type { ServiceContext } from '../service-context';
@@ -18,6 +23,7 @@ async function swapSources(transaction: SqlExecutor, invoiceId: number, copyId: 
   const copyLayers = await listOwnSignatureLayers(transaction, copyId);
   await updateSource(transaction, invoiceId, copy);
   await updateSource(transaction, copyId, invoice);
+  await swapLinks(transaction, invoiceId, copyId);
   await updateListing(transaction, copyId, {
     title: invoice.fileName,
     subtitle: invoice.subtitle,

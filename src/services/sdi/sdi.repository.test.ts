@@ -75,3 +75,51 @@ it('gives a receipt no row in Documents', async () => {
 
   expect([result.status, await listListedFileNames(services)]).toEqual(['imported', []]);
 });
+
+it('does not link the receipt of a file whose sequence differs only in case', async () => {
+  const types = await listHistoryTypes(
+    ['IT00990000010_0000a.xml', buildInvoiceBytes()],
+    ['receipt.xml', buildSdiReceiptBytes({ invoiceFileName: 'IT00990000010_0000A.xml' })],
+  );
+
+  expect(types).toEqual([]);
+});
+
+describe('a rejection that states the hash of one of two invoices with the same file name', () => {
+  async function importRejection() {
+    const services = await createTestServices();
+    const rejectedBytes = buildInvoiceBytes({ number: 'rejected' });
+    const invoiceFileHash = createHash('sha256').update(rejectedBytes).digest('hex');
+    const rejection = buildSdiReceiptBytes({ type: 'rejected', invoiceFileName, invoiceFileHash });
+    const [otherId] = (await importFile(services, ...invoice)).documentIds;
+    const [rejectedId] = (await importFile(services, invoiceFileName, rejectedBytes)).documentIds;
+    const [messageId] = (await importFile(services, 'ns.xml', rejection)).documentIds;
+    const getHistory = async (id) => (await services.invoiceService.getInvoice(id)).sdiHistory;
+    return { ...services, otherId, rejectedId, messageId, getHistory };
+  }
+
+  it('shows on that invoice only', async () => {
+    const { otherId, rejectedId, getHistory } = await importRejection();
+
+    expect([await getHistory(otherId), await getHistory(rejectedId)]).toMatchObject([
+      [],
+      [{ type: 'rejected' }],
+    ]);
+  });
+
+  it('names that invoice only', async () => {
+    const { documentService, rejectedId, messageId } = await importRejection();
+
+    expect(await documentService.listInvoicesOfMessage(messageId)).toMatchObject([
+      { id: rejectedId },
+    ]);
+  });
+
+  it('does not pass to the other invoice when its own is deleted', async () => {
+    const { documentService, otherId, rejectedId, getHistory } = await importRejection();
+
+    await documentService.deleteDocuments([rejectedId]);
+
+    expect(await getHistory(otherId)).toEqual([]);
+  });
+});

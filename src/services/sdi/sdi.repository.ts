@@ -43,23 +43,31 @@ export async function findSdiMessage(executor: SqlExecutor, documentId: number) 
   return row && (JSON.parse(row.message) as SdiMessage);
 }
 
-export function listMessageIdsOfInvoices(executor: SqlExecutor, invoiceIds: readonly number[]) {
+/** Different files can have one name, so the name counts only while the hash matches no invoice. */
+const EFFECTIVE_KEY = `iif(
+  EXISTS (SELECT 1 FROM transmission_keys AS known WHERE known.key = named.hash_key),
+  named.hash_key, named.name_key)`;
+
+function listMessageIdsOfInvoices(executor: SqlExecutor, invoiceIds: readonly number[]) {
   return selectIds(
     executor,
     `WITH keys AS (SELECT key FROM transmission_keys WHERE invoice_id IN ${JSON_LIST}),
-       named AS (SELECT document_id, sdi_id FROM sdi_messages WHERE name_key IN keys OR hash_key IN keys)
-     SELECT document_id AS id FROM named
+       matched AS (
+         SELECT document_id, sdi_id FROM sdi_messages AS named
+         WHERE (name_key IN keys OR hash_key IN keys) AND ${EFFECTIVE_KEY} IN keys)
+     SELECT document_id AS id FROM matched
      UNION SELECT document_id FROM sdi_messages
-       WHERE sdi_id IN (SELECT sdi_id FROM named) AND name_key IS NULL`,
+       WHERE sdi_id IN (SELECT sdi_id FROM matched) AND name_key IS NULL`,
     [JSON.stringify(invoiceIds)],
   );
 }
 
-const INVOICE_IDS_OF_MESSAGE = `
+/** A subquery for the invoices of the `sdi_messages` row that is called `message`. */
+export const INVOICE_IDS_OF_MESSAGE = `
   SELECT invoice_id AS id FROM sdi_messages AS named
-  CROSS JOIN transmission_keys ON key IN (named.name_key, named.hash_key)
-  WHERE named.document_id = message.document_id
-     OR (named.sdi_id = message.sdi_id AND message.name_key IS NULL)`;
+  CROSS JOIN transmission_keys ON transmission_keys.key = ${EFFECTIVE_KEY}
+  WHERE (named.document_id = message.document_id
+     OR (named.sdi_id = message.sdi_id AND message.name_key IS NULL))`;
 
 export function listInvoiceIdsOfMessage(executor: SqlExecutor, messageId: number) {
   return selectIds(
@@ -71,12 +79,18 @@ export function listInvoiceIdsOfMessage(executor: SqlExecutor, messageId: number
   );
 }
 
-export function listMessageIdsWithoutInvoice(executor: SqlExecutor, messageIds: readonly number[]) {
+/** Returns the messages of `invoiceIds` that belong to no other invoice. */
+export async function listExclusiveMessageIds(
+  executor: SqlExecutor,
+  invoiceIds: readonly number[],
+) {
+  const messageIds = await listMessageIdsOfInvoices(executor, invoiceIds);
   return selectIds(
     executor,
     `SELECT document_id AS id FROM sdi_messages AS message
-     WHERE document_id IN ${JSON_LIST} AND NOT EXISTS (${INVOICE_IDS_OF_MESSAGE})`,
-    [JSON.stringify(messageIds)],
+     WHERE document_id IN ${JSON_LIST}
+       AND NOT EXISTS (${INVOICE_IDS_OF_MESSAGE} AND invoice_id NOT IN ${JSON_LIST})`,
+    [JSON.stringify(messageIds), JSON.stringify(invoiceIds)],
   );
 }
 

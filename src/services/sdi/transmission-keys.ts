@@ -1,8 +1,13 @@
 import type { SdiMessage } from '@/parsers/sdi/sdi.types';
 
-/** Drops case, the extensions and the ` (1)` that a browser adds to a repeated download. */
+/**
+ * Drops the extensions and the ` (1)` that a browser adds to a repeated download. The sequence
+ * after the last underscore keeps its case, because `0000a` and `0000A` are different files.
+ */
 export function toNameKey(fileName: string): string {
-  return fileName.toLowerCase().replace(/(\.(xml|p7m|zip)| ?\(\d+\))+$/, '');
+  return fileName
+    .replace(/(\.(xml|p7m|zip)| ?\(\d+\))+$/i, '')
+    .replace(/^.*_/, (transmitter) => transmitter.toUpperCase());
 }
 
 /**
