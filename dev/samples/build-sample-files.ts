@@ -42,6 +42,11 @@ async function buildInvoiceFile(
   return { ...file, name: `${name}.p7m`, bytes: envelope };
 }
 
+export function buildInvoiceFiles(today: IsoDate, subtle?: SigningSubtle): Promise<InvoiceFile[]> {
+  const invoices = [...listReceivedInvoices(today), ...listIssuedInvoices(today)];
+  return Promise.all(invoices.map((invoice, index) => buildInvoiceFile(invoice, index, subtle)));
+}
+
 function getSdiFields({ name, sdiId, invoice }: InvoiceFile) {
   return { sdiId, invoiceFileName: name, date: invoice.date };
 }
@@ -86,7 +91,7 @@ function listReceipts(file: InvoiceFile): SampleFile[] {
   ];
 }
 
-async function buildPortalArchive(files: InvoiceFile[]): Promise<SampleFile> {
+export async function buildPortalArchive(files: InvoiceFile[]): Promise<SampleFile> {
   const entries: Record<string, Bytes> = {};
   for (const file of files) {
     entries[file.name] = file.bytes;
@@ -128,10 +133,7 @@ export async function buildSampleFiles(
   today: IsoDate,
   subtle?: SigningSubtle,
 ): Promise<SampleFile[]> {
-  const invoices = [...listReceivedInvoices(today), ...listIssuedInvoices(today)];
-  const files = await Promise.all(
-    invoices.map((invoice, index) => buildInvoiceFile(invoice, index, subtle)),
-  );
+  const files = await buildInvoiceFiles(today, subtle);
   const isInPortalArchive = ({ invoice }: InvoiceFile) => {
     const daysAgo = countDaysBetween(invoice.date, today);
     const isReceived = invoice.customer === PARTIES.owner;
