@@ -127,6 +127,7 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       // Mods run in reverse order, so this one sees what the plugins below it added.
       resolvePath('plugins/with-local-notifications-only.js'),
+      resolvePath('plugins/with-consumed-launch-intent.js'),
       ['expo-sqlite', { useSQLCipher: true, enableFTS: true }],
       ['expo-secure-store', { faceIDPermission: permissionTexts.en.NSFaceIDUsageDescription }],
       [

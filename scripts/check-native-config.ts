@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
@@ -18,6 +18,7 @@ interface Introspection extends ExpoConfig {
 }
 
 const PREBUILD_INPUTS = ['app.config.js', 'package.json', 'assets', 'modules', 'plugins'];
+const MAIN_ACTIVITY_PATH = 'android/app/src/main/java/app/faldone/MainActivity.kt';
 
 function introspectConfig(projectRoot: string): Introspection {
   const output = runTool('expo', ['config', '--type', 'introspect', '--json'], projectRoot);
@@ -46,6 +47,10 @@ runChecks((projectRoot) => {
     ...createIosChecks(ios, path.join(projectRoot, 'ios')),
     ...createAndroidChecks(android, listLibraryManifests(autolinking)),
     ...createAutolinkingChecks(autolinking),
+    'A recreated Android activity drops its launch intent before the modules read it'() {
+      const source = readFileSync(path.join(projectRoot, MAIN_ACTIVITY_PATH), 'utf8');
+      assert.match(source, /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
+    },
     'Firebase has no configuration, so it cannot register for push'() {
       assert.equal(config.android?.googleServicesFile, undefined);
       assert.equal(config.ios?.googleServicesFile, undefined);
