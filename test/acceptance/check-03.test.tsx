@@ -13,7 +13,7 @@ describe('acceptance check 3', () => {
     pickFiles(services.platform, [buildInvoiceFile()]);
 
     const row = await screen.findByTestId('import-row');
-    expect(row).toHaveTextContent(/invoice\.xml.*Already here since 10 Jan 2027.*Duplicate/);
+    expect(row).toHaveTextContent(/invoice\.xml.*Duplicate.*Already here since 10 Jan 2027/);
     await pressButton('Done');
     expect(await screen.findAllByTestId('document-row')).toHaveLength(1);
   });

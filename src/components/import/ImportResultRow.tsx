@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -8,6 +8,7 @@ import { RowContainer } from '@/components/ui/RowContainer';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { STATUS_STYLES, type StatusTone } from '@/components/ui/tones';
+import { useTextLayout } from '@/components/ui/useTextLayout';
 import type { ResultRow } from '@/hooks/import/import-rows';
 import { describeResult } from '@/hooks/import/import-text';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -24,9 +25,6 @@ const STATUS_TONES: Record<ImportStatus, StatusTone> = {
   stopped: 'neutral',
 };
 
-/** From this text size on, the name wraps and the chip has a line of its own. */
-const LARGE_FONT_SCALE = 1.35;
-
 /** By depth. Deeper rows keep the last indent, so that their text stays readable. */
 const INDENT_CLASSES = ['', 'pl-3', 'pl-6'];
 
@@ -38,7 +36,7 @@ function getResultIcon({ status, format, reason }: ImportResult): IconName {
 function ResultNote({ icon, tone, text }: { icon: IconName; tone: StatusTone; text: string }) {
   const { contentTone } = STATUS_STYLES[tone];
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="shrink flex-row items-center gap-1">
       <Icon name={icon} size={14} tone={contentTone} />
       <Text variant="captionStrong" tone={contentTone} className="shrink">
         {text}
@@ -65,8 +63,11 @@ export function ImportResultRow({ row, onToggle, onOpen }: ImportResultRowProps)
   );
   const canOpen = result.documentIds.length > 0 || result.envelopeId !== null;
   const openResult = canOpen ? () => onOpen(result) : undefined;
-  const isLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const { isNarrow, isLargeText } = useTextLayout();
   const hasToggle = isExpanded !== null;
+  const statusChip = (
+    <StatusChip label={t(`import.statuses.${status}`)} tone={STATUS_TONES[status]} />
+  );
 
   return (
     <RowContainer
@@ -78,7 +79,7 @@ export function ImportResultRow({ row, onToggle, onOpen }: ImportResultRowProps)
         {depth === 0 ? (
           <IconTile icon={getResultIcon(result)} />
         ) : (
-          <View className="w-7 items-center">
+          <View className="w-7 items-center pt-px">
             <Icon name={getResultIcon(result)} tone="secondary" />
           </View>
         )}
@@ -94,15 +95,12 @@ export function ImportResultRow({ row, onToggle, onOpen }: ImportResultRowProps)
           >
             {fileName}
           </Text>
-          {hasToggle && (
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
-          )}
+          {!isNarrow && statusChip}
         </View>
-        {/* The chip moves below the text when the text would be left too little room. */}
-        <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
-          <View className={`shrink grow gap-0.5 pt-0.5 ${isLargeText ? 'basis-full' : 'basis-28'}`}>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap gap-x-2 gap-y-0.5">
             {!!description && (
-              <Text variant="caption" tone="secondary">
+              <Text variant="caption" tone="secondary" className="shrink">
                 {description}
               </Text>
             )}
@@ -114,14 +112,17 @@ export function ImportResultRow({ row, onToggle, onOpen }: ImportResultRowProps)
                 text={t(`signature.badge.${signatureStatus}`)}
               />
             )}
-            {containerNames.length > 0 && (
-              <Text variant="caption" tone="secondary" numberOfLines={2}>
-                {t('import.row.inside', { path: containerNames.join(' › ') })}
-              </Text>
-            )}
           </View>
-          <StatusChip label={t(`import.statuses.${status}`)} tone={STATUS_TONES[status]} />
+          {hasToggle && (
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
+          )}
         </View>
+        {containerNames.length > 0 && (
+          <Text variant="caption" tone="secondary" numberOfLines={2}>
+            {t('import.row.inside', { path: containerNames.join(' › ') })}
+          </Text>
+        )}
+        {isNarrow && <View className="items-start pt-0.5">{statusChip}</View>}
       </View>
     </RowContainer>
   );

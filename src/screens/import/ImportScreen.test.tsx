@@ -45,7 +45,7 @@ describe('Import screen', () => {
     await pressButton('Problems · 1');
 
     expect(await screen.findByTestId('import-row')).toHaveTextContent(
-      /empty\.xml.*The file is empty.*In year\.zip.*Failed/,
+      /empty\.xml.*Failed.*The file is empty.*In year\.zip/,
     );
   });
 
