@@ -36,11 +36,10 @@ export function ContactBalanceCard({ balance, months = [] }: ContactBalanceCardP
     };
   });
   const [firstMonth, lastMonth] = [months[0], months.at(-1)];
-  const openLabel = t('contacts.detail.open');
 
   return (
     <SummaryCard
-      overline={openCents === 0 ? openLabel : `${openLabel} · ${describeOpenAmount(balance, t)}`}
+      overline={openCents === 0 ? t('contacts.detail.open') : describeOpenAmount(balance, t)}
       figures={[
         {
           label: t(`contacts.detail.paid.${direction}`),

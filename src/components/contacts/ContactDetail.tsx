@@ -10,6 +10,7 @@ import { DetailSkeleton } from '../ui/DetailSkeleton';
 import { QueryBoundary } from '../ui/QueryBoundary';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { useTextLayout } from '../ui/useTextLayout';
 import { getRoleLabel } from './contact-view';
 import { ContactBalanceCard } from './ContactBalanceCard';
 import { ContactDocuments } from './ContactDocuments';
@@ -27,7 +28,10 @@ export function ContactDetail({
   const { t } = useTranslation();
   const actions = useContactActions(contact);
   const history = useContactHistory(contact.id, contact.balances[0]?.currency ?? DEFAULT_CURRENCY);
-  const overline = [getRoleLabel(contact, t), contact.vatId].filter(Boolean).join(' · ');
+  const { isNarrow } = useTextLayout();
+  const overline = [getRoleLabel(contact, t), !isNarrow && contact.vatId]
+    .filter(Boolean)
+    .join(' · ');
   const menu = (
     <ActionMenu
       title={contact.name}

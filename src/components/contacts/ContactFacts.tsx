@@ -10,7 +10,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 
-const FIELDS = ['vatId', 'taxCode', 'address', 'email', 'phone'] as const;
+const FIELDS = ['name', 'vatId', 'taxCode', 'address', 'email', 'phone'] as const;
 
 export function ContactFacts({
   contact,
@@ -50,16 +50,12 @@ export function ContactFacts({
           </ListGroup>
         </>
       )}
-      {facts.length > 0 && (
-        <>
-          <SectionHeader title={t('contacts.detail.details')} />
-          <ListGroup>
-            {facts.map(({ label, value }) => (
-              <KeyValueRow key={label} label={label} value={value} onCopy={() => copyText(value)} />
-            ))}
-          </ListGroup>
-        </>
-      )}
+      <SectionHeader title={t('contacts.detail.details')} />
+      <ListGroup>
+        {facts.map(({ label, value }) => (
+          <KeyValueRow key={label} label={label} value={value} onCopy={() => copyText(value)} />
+        ))}
+      </ListGroup>
     </>
   );
 }

@@ -5,14 +5,15 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { ContactSummary } from '@/services/contacts/contact.types';
 
 import { Avatar } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
 import { RowContainer } from '../ui/RowContainer';
 import { Text } from '../ui/Text';
+import { useTextLayout } from '../ui/useTextLayout';
 import { countDocuments, describeOpenAmount, getRoleLabel } from './contact-view';
 
 export function ContactRow({ contact, onPress }: { contact: ContactSummary; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { isNarrow } = useTextLayout();
   const documentCount = countDocuments(contact.balances);
   const subtitle =
     documentCount > 0
@@ -20,31 +21,49 @@ export function ContactRow({ contact, onPress }: { contact: ContactSummary; onPr
       : (contact.email ?? contact.phone ?? t('contacts.noDocuments'));
   const openAmounts = contact.balances
     .filter(({ openCents }) => openCents !== 0)
-    .map(
-      (balance) =>
-        `${describeOpenAmount(balance, t)} ${formatMoney(Math.abs(balance.openCents), balance.currency)}`,
-    );
+    .map((balance) => ({
+      label: describeOpenAmount(balance, t),
+      amount: formatMoney(Math.abs(balance.openCents), balance.currency),
+    }));
+  const amountLabels = openAmounts.map(({ label, amount }) => `${label} ${amount}`);
 
   return (
     <RowContainer
-      accessibilityLabel={[contact.name, subtitle, ...openAmounts].join(', ')}
+      accessibilityLabel={[contact.name, subtitle, ...amountLabels].join(', ')}
       onPress={onPress}
     >
-      <Avatar name={contact.name} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {contact.name}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {subtitle}
-        </Text>
-        {openAmounts.map((text, index) => (
-          <Text key={index} variant="captionStrong" isTabular>
-            {text}
-          </Text>
-        ))}
+      <View className="self-start">
+        <Avatar name={contact.name} />
       </View>
-      <Icon name="chevron-forward" size={18} tone="secondary" />
+      <View className={`flex-1 gap-x-3 gap-y-0.5 ${isNarrow ? '' : 'flex-row items-center'}`}>
+        <View className={`gap-0.5 ${isNarrow ? '' : 'flex-1'}`}>
+          <Text variant="bodyStrong" numberOfLines={isNarrow ? 2 : 1}>
+            {contact.name}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        </View>
+        {openAmounts.length > 0 && (
+          <View className="gap-1">
+            {openAmounts.map(({ label, amount }, index) => (
+              <View
+                key={index}
+                className={
+                  isNarrow ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end gap-0.5'
+                }
+              >
+                <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={1.7}>
+                  {amount}
+                </Text>
+                <Text variant="caption" tone="secondary">
+                  {label}
+                </Text>
+              </View>
+            ))}
+          </View>
+        )}
+      </View>
     </RowContainer>
   );
 }

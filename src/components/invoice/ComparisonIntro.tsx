@@ -11,14 +11,16 @@ import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
+import { useTextLayout } from '../ui/useTextLayout';
 
 function VersionColumn({ label, document }: { label: string; document: StoredDocument }) {
   const { t } = useTranslation();
   const date = useFormatters().formatDate(toIsoDate(new Date(document.importedAt)));
+  const { isNarrow } = useTextLayout();
   const { signatureStatus } = document;
 
   return (
-    <View accessible className="flex-1 gap-1">
+    <View accessible className={`gap-1 ${isNarrow ? '' : 'flex-1'}`}>
       <Text variant="overline" tone="secondary">
         {label}
       </Text>
@@ -42,6 +44,7 @@ interface ComparisonIntroProps {
 
 export function ComparisonIntro({ versions, rows }: ComparisonIntroProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useTextLayout();
 
   return (
     <View className="gap-3 pb-3">
@@ -56,7 +59,7 @@ export function ComparisonIntro({ versions, rows }: ComparisonIntroProps) {
           message={t('invoice.comparison.ibanMessage')}
         />
       )}
-      <Card className="flex-row gap-[26px]">
+      <Card className={isNarrow ? 'gap-4' : 'flex-row gap-[26px]'}>
         <VersionColumn
           label={t('invoice.comparison.current')}
           document={versions.currentDocument}

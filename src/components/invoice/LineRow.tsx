@@ -7,16 +7,18 @@ import { buildLineView } from '@/services/invoices/invoice-view';
 import { joinTexts } from '@/services/invoices/view-text';
 
 import { Text } from '../ui/Text';
+import { useTextLayout } from '../ui/useTextLayout';
 
 export function LineRow({ line, currency }: { line: InvoiceLine; currency: string }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTextLayout();
   const view = buildLineView(line, currency, t, useFormatters());
   const price = joinTexts([view.quantity, view.unitPrice], ' × ');
 
   return (
     <View accessible className="gap-0.5 px-4 py-3">
       <View className="flex-row flex-wrap gap-x-4">
-        <Text className="shrink grow basis-32">{view.description}</Text>
+        <Text className={`shrink grow ${isLargeText ? '' : 'basis-32'}`}>{view.description}</Text>
         <Text variant="bodyStrong" isTabular className="shrink">
           {view.total}
         </Text>

@@ -79,7 +79,7 @@ export function OverviewContent({
       {isEmpty ? (
         <EmptyState {...t('overview.empty', { returnObjects: true })} />
       ) : (
-        <Text variant="caption" tone="secondary" className="px-1 pt-2">
+        <Text variant="caption" tone="secondary" className="px-4 pt-2 text-center">
           {t('overview.method')}
         </Text>
       )}

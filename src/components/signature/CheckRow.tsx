@@ -1,6 +1,4 @@
-import { View } from 'react-native';
-
-import { Icon } from '@/components/ui/Icon';
+import { LeadingIcon } from '@/components/ui/LeadingIcon';
 import { ListRow } from '@/components/ui/ListRow';
 import { STATUS_STYLES } from '@/components/ui/tones';
 import type { CheckView } from '@/services/signatures/signature-checks';
@@ -12,14 +10,13 @@ export function CheckRow({ status, resultLabel, title, detail }: CheckView) {
   return (
     <ListRow
       leading={
-        <View className="self-start">
-          <Icon
-            name={checkIcon}
-            size={22}
-            tone={STATUS_STYLES[tone].contentTone}
-            accessibilityLabel={resultLabel}
-          />
-        </View>
+        <LeadingIcon
+          textVariant="bodyStrong"
+          name={checkIcon}
+          size={22}
+          tone={STATUS_STYLES[tone].contentTone}
+          accessibilityLabel={resultLabel}
+        />
       }
       title={title}
       subtitle={detail}

@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import { Text } from '@/components/ui/Text';
 import { STATUS_STYLES } from '@/components/ui/tones';
+import { useTextLayout } from '@/components/ui/useTextLayout';
 import type { SignatureView } from '@/services/signatures/signature-view';
 
 import { ShortDisclaimer } from '../legal/ShortDisclaimer';
@@ -20,6 +21,7 @@ interface SignatureReportContentProps {
 
 export function SignatureReportContent({ view, fileName }: SignatureReportContentProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useTextLayout();
   const { icon, tone } = SIGNATURE_STYLES[view.status];
   return (
     <>
@@ -27,11 +29,15 @@ export function SignatureReportContent({ view, fileName }: SignatureReportConten
         tone={tone}
         figures={[{ label: t('documentDetail.formats.file'), value: fileName }]}
       >
-        {/* A long status moves below the icon instead of breaking inside the word. */}
-        <View className="flex-row flex-wrap items-center gap-x-3.5 gap-y-2">
-          <Icon name={icon} size={48} tone={STATUS_STYLES[tone].contentTone} />
-          <View className="shrink grow basis-56 gap-0.5">
-            <Text variant="title" role="heading" maxFontSizeMultiplier={1.1}>
+        <View className="flex-row items-center gap-3.5">
+          <Icon name={icon} size={isNarrow ? 40 : 48} tone={STATUS_STYLES[tone].contentTone} />
+          <View className="flex-1 gap-0.5">
+            {/* The longest status must fit on one line, because it would break inside the word. */}
+            <Text
+              variant={isNarrow ? 'heading' : 'title'}
+              role="heading"
+              maxFontSizeMultiplier={isNarrow ? 1.4 : 1}
+            >
               {view.statusLabel}
             </Text>
             <Text variant="caption" tone="secondary">

@@ -7,7 +7,7 @@ import { Overline } from './Overline';
 import { Text } from './Text';
 
 /** The header does not scroll, so it must leave the height to the content. */
-const MAX_TITLE_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -39,13 +39,17 @@ export function ScreenHeader({
         <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
       )}
       <View className="flex-1 gap-0.5">
-        {!!overline && <Overline numberOfLines={2}>{overline}</Overline>}
+        {!!overline && (
+          <Overline numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {overline}
+          </Overline>
+        )}
         {!!title && (
           <Text
             variant={isCompact ? 'heading' : 'title'}
             role="heading"
             numberOfLines={titleLineCount}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
             {title}
           </Text>

@@ -30,7 +30,11 @@ export function SheetContent({ title, overline, action, footer, children }: Shee
         <View>
           <View className="min-h-touch-target flex-row items-center gap-3 bg-background px-page pb-2">
             <View className="flex-1 gap-0.5">
-              {!!overline && <Overline numberOfLines={2}>{overline}</Overline>}
+              {!!overline && (
+                <Overline numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                  {overline}
+                </Overline>
+              )}
               <Text variant="heading" role="heading" numberOfLines={2}>
                 {title}
               </Text>

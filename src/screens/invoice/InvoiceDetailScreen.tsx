@@ -26,6 +26,7 @@ export function InvoiceDetailScreen({ navigation, route }: ScreenProps<'InvoiceD
             loaded ? `${t(`common.direction.${direction}`)} · ${loaded.view.documentType}` : ''
           }
           title={loaded?.view.number}
+          titleLineCount={1}
           onBack={navigation.goBack}
           action={loaded && <ActionMenu title={loaded.view.number} actions={menuActions} />}
         />

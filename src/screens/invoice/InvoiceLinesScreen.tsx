@@ -65,7 +65,7 @@ export function InvoiceLinesScreen({ navigation, route }: ScreenProps<'InvoiceLi
               <EmptyState
                 icon="search-outline"
                 title={t('invoice.noMatchingLines')}
-                action={{ label: t('common.clear'), onPress: () => setSearchText('') }}
+                action={{ label: t('common.clearSearch'), onPress: () => setSearchText('') }}
               />
             }
             renderItem={({ item, index }) => (

@@ -22,7 +22,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
       {hasArchive && !isDisclaimerUpdated && (
         <Banner tone="success" {...t('onboarding.archiveReady', { returnObjects: true })} />
       )}
-      <View className="gap-4 py-2">
+      <View className="gap-3 py-1">
         <Statement
           icon="lock-closed-outline"
           {...t('onboarding.localFirst', { returnObjects: true })}
