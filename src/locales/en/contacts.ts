@@ -44,7 +44,7 @@ export const contactsText = {
   },
   device: {
     pick: 'Pick from device contacts',
-    pickHint: 'Copies a phone number and an email address',
+    pickHint: 'Copies the phone and email',
     choose: 'Which one?',
     nothingToPick: 'That contact has no phone number or email address.',
     save: 'Save to device',

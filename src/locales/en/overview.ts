@@ -14,6 +14,6 @@ export const overviewText = {
     'Plain sums of the invoices on this phone, by invoice date. Credit notes are subtracted and self-invoices are left out.',
   empty: {
     title: 'No invoices in this period',
-    message: 'Choose another period, or tap a month in the chart.',
+    message: 'Choose another period or tap a month.',
   },
 };

@@ -4,7 +4,7 @@ export const archiveText: typeof english = {
   missingKey: {
     title: 'Manca la chiave del tuo archivio',
     message:
-      'Può succedere dopo aver ripristinato o cambiato telefono. Senza la chiave, i documenti salvati qui non sono leggibili. Importa un backup oppure ricomincia con un archivio vuoto.',
+      'Può succedere se hai cambiato o ripristinato il telefono. Senza la chiave, i documenti salvati qui non sono leggibili. Importa un backup oppure ricomincia con un archivio vuoto.',
   },
   reset: 'Azzera e ricomincia',
   failures: {
@@ -31,7 +31,7 @@ export const archiveText: typeof english = {
   deleteAll: {
     title: 'Vuoi eliminare tutti i dati?',
     message:
-      'Documenti, contatti, scadenze, caselle di posta e impostazioni saranno rimossi da questo telefono. L’operazione non si può annullare. I backup già esportati e l’abbonamento restano validi.',
+      'Documenti, contatti, scadenze, account di posta e impostazioni saranno rimossi da questo telefono. Non potrai annullare. I backup già esportati e l’abbonamento restano validi.',
     confirmLabel: 'Elimina tutto',
   },
 };

@@ -61,6 +61,6 @@ export const commonText: typeof english = {
     'not-checked': 'Non verificata',
     none: 'Senza firma',
   },
-  documentCount_one: '{{count}}\u00A0documento',
-  documentCount_other: '{{count}}\u00A0documenti',
+  documentCount_one: '{{count}} documento',
+  documentCount_other: '{{count}} documenti',
 };

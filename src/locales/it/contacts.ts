@@ -11,7 +11,7 @@ export const contactsText: typeof english = {
   addByHand: 'Aggiungine uno',
   noResults: {
     title: 'Nessun contatto trovato',
-    message: 'Controlla quello che hai scritto o prova con una parte del nome.',
+    message: 'Controlla il testo o prova con una parte del nome.',
   },
   notFound: 'Questo contatto non esiste più',
   noDocuments: 'Nessun documento',
@@ -32,18 +32,18 @@ export const contactsText: typeof english = {
     phone: 'Telefono',
   },
   detail: {
-    open: 'In sospeso',
+    open: 'Da saldare',
     paid: { received: 'Pagato', issued: 'Incassato' },
     call: 'Chiama',
     email: 'Scrivi',
-    addPhone: 'Aggiungi numero',
+    addPhone: 'Aggiungi telefono',
     addEmail: 'Aggiungi email',
-    noApp: 'Su questo telefono non c’è un’app in grado di aprirlo.',
+    noApp: 'Nessuna app su questo telefono può aprirlo.',
     showAll_one: 'Mostra {{count}} documento',
     showAll_other: 'Mostra tutti i documenti ({{count}})',
     noDocumentsHint:
       'Qui compariranno le fatture che importi con la partita IVA di questo contatto.',
-    knownIbans: 'IBAN noti',
+    knownIbans: 'IBAN usati',
     ibanUsage_one: 'In {{count}} fattura · {{date}}',
     ibanUsage_other: 'In {{count}} fatture · ultima: {{date}}',
     details: 'Dati',
@@ -53,9 +53,9 @@ export const contactsText: typeof english = {
   },
   device: {
     pick: 'Scegli dalla rubrica',
-    pickHint: 'Copia un numero di telefono e un indirizzo email',
+    pickHint: 'Copia telefono ed email',
     choose: 'Quale vuoi usare?',
-    nothingToPick: 'Quel contatto non ha né un numero né un indirizzo email.',
+    nothingToPick: 'Il contatto scelto non ha né telefono né email.',
     save: 'Salva in rubrica',
     saved: 'Salvato nella rubrica del telefono',
     saveAgain: {
@@ -81,7 +81,7 @@ export const contactsText: typeof english = {
       taxCode: 'Il codice fiscale ha 16 caratteri, oppure 11 cifre per le società.',
       email: 'Inserisci un indirizzo come nome@example.com.',
       phone: 'Inserisci un numero come +39 045 000 0142.',
-      exists: 'C’è già un contatto con questo codice.',
+      exists: 'Hai già un contatto con questo codice.',
     },
   },
 };

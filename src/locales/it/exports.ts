@@ -2,20 +2,20 @@ import type { exportsText as english } from '../en/exports';
 
 export const exportsText: typeof english = {
   generatePdf: 'Genera PDF',
-  generatePdfHint: 'Guarda l’anteprima, stampalo o salvalo',
+  generatePdfHint: 'Visualizza, stampa o salva',
   sharePdf: 'Condividi il PDF',
   shareOriginal: 'Condividi l’originale',
   shareSignedOriginal: 'Condividi l’originale firmato (P7M)',
   shareXml: 'Condividi l’XML originale',
   shareUnsignedContent: 'Condividi senza la firma',
   shareSignatureReport: 'Condividi la verifica della firma',
-  noViewer: 'Nessuna app su questo telefono apre questo tipo di file.',
+  noViewer: 'Nessuna app su questo telefono può aprire questo tipo di file.',
   errors: {
     'print-failed': 'Non è stato possibile creare il PDF. Riprova.',
     'preview-failed': 'Non è stato possibile aprire il file. Riprova.',
     'share-failed': 'Non è stato possibile condividere il file. Riprova.',
     'write-failed': 'Non è stato possibile preparare il file. Controlla lo spazio libero.',
-    'zip-too-large': 'È troppo per un solo file ZIP. Esporta meno documenti alla volta.',
+    'zip-too-large': 'I documenti non entrano in un solo ZIP. Esportane meno alla volta.',
     'pro-required': 'Il tuo abbonamento PRO non è attivo.',
     'read-failed':
       'Un documento dell’archivio non è leggibile, quindi non è stato condiviso nulla.',
@@ -62,7 +62,7 @@ export const exportsText: typeof english = {
       action: 'Aggiungi la partita IVA',
     },
     contents: {
-      title: 'Nello ZIP',
+      title: 'Contenuto dello ZIP',
       originals: 'File originali',
       originalsHint: 'XML e P7M, senza modifiche',
       summary: 'Riepilogo in PDF',

@@ -25,7 +25,7 @@ export const importText: typeof english = {
     imported: 'Importato',
     duplicate: 'Duplicato',
     unsupported: 'Non supportato',
-    failed: 'Non riuscito',
+    failed: 'Errore',
     stopped: 'Interrotto',
   },
   figures: {
@@ -68,35 +68,36 @@ export const importText: typeof english = {
     existingSince: 'Già in archivio dal {{date}}',
     stopped: 'Non letto',
     inside: 'In {{path}}',
-    sdiMessage: 'Messaggio SdI, lo trovi nella sua fattura',
+    sdiMessage: 'Messaggio SdI: lo trovi nella fattura',
   },
   stoppedNote:
-    'I file già letti sono salvati. Importa di nuovo gli stessi file per avere il resto.',
+    'I file già letti sono salvati. Importa di nuovo gli stessi file per aggiungere gli altri.',
   continuesInBackground: 'L’importazione continua. Tocca + per vederla.',
-  pickerFailed: 'Impossibile aprire i file. Riprova, o condividili con Faldone dalla loro app.',
+  pickerFailed:
+    'Non è stato possibile aprire i file. Riprova, oppure condividili con Faldone da un’altra app.',
   tooManyFiles: {
     title: 'Troppi file in una volta',
     message:
-      'Hai scelto {{total}} file e il limite è {{limit}}, quindi nessuno è stato importato. Scegline meno, o mettili in un unico ZIP.',
+      'Hai scelto {{total}} file e il limite è {{limit}}, quindi non ne è stato importato nessuno. Scegline meno, oppure mettili in un unico ZIP.',
   },
   reasons: {
-    'xml-truncated': 'Il file si interrompe a metà. Scaricalo di nuovo.',
+    'xml-truncated': 'Il file è incompleto. Scaricalo di nuovo.',
     'xml-malformed': 'L’XML è danneggiato. Scaricalo di nuovo o chiedilo al mittente.',
     'xml-unknown-encoding': 'Il file usa una codifica del testo che Faldone non sa leggere.',
-    'invoice-incomplete': 'Nella fattura manca il fornitore, il numero, la data o il corpo.',
+    'invoice-incomplete': 'Alla fattura manca un dato essenziale, come fornitore, numero o data.',
     'invoice-unreadable-amount': 'Un importo della fattura è illeggibile.',
     'invoice-unreadable-date': 'La data della fattura è illeggibile.',
-    'envelope-truncated': 'Il file firmato si interrompe a metà. Scaricalo di nuovo.',
+    'envelope-truncated': 'Il file firmato è incompleto. Scaricalo di nuovo.',
     'envelope-malformed': 'Il file firmato è danneggiato. Scaricalo di nuovo.',
     'email-malformed': 'L’email è danneggiata. Salvala di nuovo dall’app di posta.',
     'zip-malformed': 'Lo ZIP è danneggiato o incompleto. Scaricalo di nuovo.',
     'zip-password-protected': 'È protetto da password. Estrailo, poi importa i file.',
     'zip-unsupported-compression':
       'È compresso in un modo che Faldone non sa leggere. Estrailo, poi importa i file.',
-    'zip-entry-corrupt': 'È danneggiato dentro lo ZIP. Scarica di nuovo lo ZIP.',
+    'zip-entry-corrupt': 'Il file è danneggiato. Scarica di nuovo lo ZIP che lo contiene.',
     'file-too-large': 'Supera il limite di {{maxFileSize}} per file.',
     'file-empty': 'Il file è vuoto. Scaricalo di nuovo.',
-    'file-unreadable': 'Impossibile leggere il file. Se è nel cloud, prima scaricalo.',
+    'file-unreadable': 'Non è stato possibile leggere il file. Se è nel cloud, prima scaricalo.',
     'unsupported-type': 'Non è un XML, P7M, EML, ZIP o PDF.',
     'unrelated-xml': 'Questo XML non è una fattura elettronica né un messaggio SdI.',
     'zip-empty': 'Lo ZIP non contiene file.',
@@ -109,6 +110,6 @@ export const importText: typeof english = {
       'Supera il limite di {{maxExpandedSize}} per importazione. Dividilo in più parti.',
     'storage-failed': 'Non è stato salvato. Libera spazio sul telefono e importalo di nuovo.',
     'conflicting-copy':
-      'Stesso numero e data di una fattura che hai già, ma contenuto diverso. Restano entrambe.',
+      'Hai già una fattura con questo numero e questa data, ma il contenuto è diverso. Restano entrambe le versioni.',
   },
 };

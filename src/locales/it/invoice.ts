@@ -29,7 +29,7 @@ export const invoiceText: typeof english = {
   lineCount_other: '{{formattedCount}} righe',
   showAllLines: 'Mostra tutte le {{formattedCount}} righe',
   searchLines: 'Cerca tra le righe',
-  noMatchingLines: 'Nessuna riga corrisponde',
+  noMatchingLines: 'Nessuna riga trovata',
   showAllReferences: 'Mostra tutti i {{formattedCount}} riferimenti',
   noDescription: 'Senza descrizione',
   vatRate: 'IVA {{rate}}',
@@ -54,10 +54,11 @@ export const invoiceText: typeof english = {
     totalsDiffer: 'I totali non coincidono',
     'lines-against-taxable':
       'La somma delle righe è {{computed}}, ma l’imponibile indicato è {{stated}}.',
-    'sum-against-total': 'Imponibile più IVA fa {{computed}}, ma il totale indicato è {{stated}}.',
+    'sum-against-total':
+      'La somma di imponibile e IVA è {{computed}}, ma il totale indicato è {{stated}}.',
     unreadableTitle: 'Alcuni caratteri sono illeggibili',
     unreadableMessage:
-      'Il file non rispetta la codifica che dichiara: qualche lettera potrebbe risultare sbagliata.',
+      'Il file non è stato salvato correttamente: qualche lettera potrebbe essere sbagliata.',
     copyTitle: 'È arrivata un’altra versione di questa fattura',
     copyMessage: 'Fornitore, numero e data sono gli stessi, ma il contenuto è diverso.',
     compare: 'Confronta le versioni',
@@ -75,10 +76,11 @@ export const invoiceText: typeof english = {
     title: 'Due versioni',
     differenceCount_one: '{{count}} campo è diverso',
     differenceCount_other: '{{count}} campi sono diversi',
-    explanation: 'Scegli la versione che vale nel tuo archivio. I file restano entrambi.',
+    explanation: 'Scegli quale versione usare. Entrambi i file restano in archivio.',
     formattingOnly: 'I due file differiscono solo per come sono scritti i valori.',
     ibanTitle: 'L’IBAN è diverso',
-    ibanMessage: 'Prima di pagare, chiedi conferma al fornitore a un numero che conosci già.',
+    ibanMessage:
+      'Prima di pagare, chiedi conferma al fornitore usando un recapito che conosci già.',
     current: 'Attuale',
     copy: 'Questa versione',
     absent: 'Non indicato',

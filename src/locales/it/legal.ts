@@ -23,7 +23,7 @@ export const legalText: typeof english = {
     },
     signatures: {
       title: 'Le firme sono verificate sul telefono',
-      text: 'La verifica usa l’elenco dei certificatori incluso nell’app e non controlla se un certificato è stato revocato. Non è un servizio di convalida qualificato.',
+      text: 'La verifica usa l’elenco di fiducia italiano incluso nell’app e non controlla se un certificato è stato revocato. Non è un servizio di convalida qualificato.',
     },
   },
   subscription: {

@@ -5,11 +5,11 @@ export const onboardingText: typeof english = {
   headlineEmphasis: 'e soltanto lì.',
   localFirst: {
     title: 'Cifrate su questo telefono',
-    text: 'Niente account e niente cloud. Si apre tutto anche offline.',
+    text: 'Niente account, niente cloud. Le consulti anche offline.',
   },
   noAdvertising: {
     title: 'Mai usate per la pubblicità',
-    text: 'Gli annunci non sanno nulla dei tuoi documenti.',
+    text: 'Gli annunci non ricevono alcun dato dei tuoi documenti.',
   },
   updated: {
     title: 'Le note legali sono cambiate',

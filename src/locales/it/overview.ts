@@ -2,7 +2,7 @@ import type { overviewText as english } from '../en/overview';
 
 export const overviewText: typeof english = {
   overline: 'Le tue fatture',
-  title: 'Riepilogo',
+  title: 'Panoramica',
   chartTitle: 'Totali per mese',
   directions: { issued: 'Emesse', received: 'Ricevute' },
   figures: {
@@ -13,7 +13,7 @@ export const overviewText: typeof english = {
   },
   largest: { issued: 'Principali clienti', received: 'Principali fornitori' },
   method:
-    'Semplici somme delle fatture su questo telefono, per data del documento. Le note di credito sono sottratte e le autofatture escluse.',
+    'Gli importi sono la somma delle fatture in archivio, in base alla data del documento. Le note di credito sono sottratte e le autofatture escluse.',
   empty: {
     title: 'Nessuna fattura in questo periodo',
     message: 'Scegli un altro periodo o tocca un mese nel grafico.',

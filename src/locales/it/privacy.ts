@@ -5,7 +5,7 @@ export const privacyText: typeof english = {
   summary: {
     overline: 'La nostra garanzia',
     title: 'I tuoi documenti non sono mai usati per la pubblicità.',
-    text: 'Faldone non ha account, server né statistiche d’uso. Non possiamo vedere quello che ci conservi.',
+    text: 'Faldone non ha account, server né statistiche d’uso. Non possiamo vedere quello che conservi nell’app.',
   },
   sections: {
     storage: {
@@ -34,12 +34,12 @@ export const privacyText: typeof english = {
     ads: {
       title: 'Cosa riceve un annuncio',
       slot: {
-        title: 'Solo il nome del suo spazio',
+        title: 'Solo la posizione in cui compare',
         text: 'Per esempio «elenco documenti»: niente nomi, importi o ricerche. Gli unici annunci sono quelli di Faldone PRO, già inclusi nell’app.',
       },
     },
     network: {
-      title: 'Gli unici casi in cui si usa la rete',
+      title: 'Quando viene usata la rete',
       mail: {
         title: 'Per leggere la tua casella',
         text: 'Se aggiungi un account di posta, il telefono si collega direttamente al tuo gestore per scaricare i messaggi.',

@@ -14,7 +14,7 @@ export const settingsText: typeof english = {
     title: 'La tua partita IVA',
     notSet: 'Non indicata',
     explanation:
-      'Le fatture in cui il fornitore ha questa partita IVA risultano emesse, tutte le altre ricevute. Se la cambi, si aggiornano anche le fatture già importate.',
+      'Serve a distinguere le fatture che emetti da quelle che ricevi. Se la cambi, si aggiornano anche le fatture già importate.',
     label: 'Partita IVA',
     helper: '11 cifre, con o senza IT. Se non ce l’hai, lascia il campo vuoto.',
     problems: {
@@ -39,12 +39,12 @@ export const settingsText: typeof english = {
   defaultSort: 'Ordinamento',
   exportBackup: 'Esporta backup',
   lastBackup: 'Ultimo backup: {{date}}',
-  noBackup: 'Ancora nessun backup. Quello del telefono non include il tuo archivio.',
+  noBackup: 'Mai eseguito. Il backup del telefono non include l’archivio.',
   importBackup: 'Importa backup',
   cache: {
     title: 'Svuota la cache',
     subtitle: 'Solo copie temporanee',
-    cleared: 'Cache svuotata. I documenti non sono stati toccati.',
+    cleared: 'Cache svuotata. I tuoi documenti sono intatti.',
     failed: 'Non è stato possibile svuotare la cache. Riprova.',
   },
   deleteAllData: 'Elimina tutti i dati',

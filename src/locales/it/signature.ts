@@ -21,8 +21,8 @@ export const signatureText: typeof english = {
   position: '{{number}} di {{total}}',
   countersigns: 'Conferma la firma di {{name}}',
   envelopeLayer: 'Busta {{number}} di {{total}}',
-  xmlLayer: 'Dentro l’XML',
-  taxCode: 'Codice fiscale {{taxCode}}',
+  xmlLayer: 'Nel file XML',
+  taxCode: 'C.F. {{taxCode}}',
   details: {
     signingTime: 'Data della firma',
     noSigningTime: 'Non indicata',
@@ -36,9 +36,8 @@ export const signatureText: typeof english = {
     integrityDetail: 'L’impronta {{algorithm}} coincide con quella firmata',
     countersignatureIntegrity: 'La controfirma è integra',
     validity: 'Il certificato era in corso di validità',
-    atSigningTime: 'Alla data di firma indicata nel file',
-    atImportTime:
-      'Verificato al giorno dell’importazione, perché il file non indica la data di firma',
+    atSigningTime: 'Alla data della firma indicata nel file',
+    atImportTime: 'Alla data dell’importazione, perché il file non indica quella della firma',
     trust: 'Il certificatore è nell’elenco di fiducia italiano',
     trustedList: 'Elenco del {{date}}, salvato sul telefono',
     revocation: 'Revoca non verificata',
@@ -52,15 +51,15 @@ export const signatureText: typeof english = {
     'signature-mismatch': {
       title: 'La firma non corrisponde',
       detail:
-        'È danneggiata, o non è stata fatta con questo certificato. Chiedi di nuovo il file al mittente.',
+        'È danneggiata o non è stata apposta con questo certificato. Chiedi di nuovo il file al mittente.',
     },
     'malformed-signer': {
       title: 'La firma è danneggiata',
       detail: 'I suoi dati sono illeggibili. Scarica di nuovo il file o chiedilo al mittente.',
     },
     'no-signer': {
-      title: 'Nessuno ha firmato questo file',
-      detail: 'Ha il formato di un file firmato, ma non contiene firme.',
+      title: 'Il file non contiene firme',
+      detail: 'Ha il formato di un file firmato, ma non risulta alcun firmatario.',
     },
     'detached-content': {
       title: 'Manca il documento firmato',
@@ -68,15 +67,16 @@ export const signatureText: typeof english = {
     },
     'unsupported-algorithm': {
       title: 'Metodo di firma non supportato',
-      detail: 'Faldone non può verificare questo algoritmo. Non significa che la firma sia errata.',
+      detail:
+        'Faldone non può verificare questo algoritmo. Non significa che la firma non sia valida.',
     },
     'certificate-missing': {
       title: 'Manca il certificato',
       detail: 'Senza il certificato del firmatario nel file, la firma non si può verificare.',
     },
     'certificate-out-of-date': {
-      title: 'Certificato fuori validità',
-      detail: 'Al momento della firma era scaduto, o non ancora valido.',
+      title: 'Certificato scaduto o non ancora valido',
+      detail: 'La data della firma è fuori dal suo periodo di validità.',
     },
     'issuer-not-trusted': {
       title: 'Il certificatore non è nell’elenco di fiducia italiano',
@@ -92,7 +92,7 @@ export const signatureText: typeof english = {
       detail: 'L’elenco di fiducia italiano non era disponibile quando hai importato il file.',
     },
     xades: {
-      title: 'Firma dentro l’XML (XAdES)',
+      title: 'Firma inclusa nell’XML (XAdES)',
       detail: 'Faldone mostra il certificato di questo tipo di firma, ma non la verifica.',
     },
   },
