@@ -1,7 +1,10 @@
 import { addDays, addMonths } from 'date-fns';
 
+import { createFormatters } from '@/lib/format';
+import { resolveDeviceLanguage } from '@/locales/i18n';
 import type { Billing, Entitlement, PlanId } from '@/platform/billing';
 import type { Clock } from '@/platform/clock';
+import type { Device } from '@/platform/device';
 
 import { createListeners } from './listeners';
 
@@ -12,8 +15,8 @@ const SLOW_DELAY_MS = 5000;
 const TRIAL_DAY_COUNT = 30;
 const MONTH_COUNT_BY_PLAN = { monthly: 1, annual: 12 };
 const PRODUCTS = [
-  { planId: 'monthly', displayPrice: '3,99 €', priceCents: 399, currency: 'EUR' },
-  { planId: 'annual', displayPrice: '29,99 €', priceCents: 2999, currency: 'EUR' },
+  { planId: 'monthly', priceCents: 399, currency: 'EUR' },
+  { planId: 'annual', priceCents: 2999, currency: 'EUR' },
 ] as const;
 const FREE_ENTITLEMENT: Entitlement = {
   isPro: false,
@@ -33,7 +36,10 @@ export interface FakeBilling extends Billing {
   expire(): void;
 }
 
-export function createFakeBilling(clock: Clock = { getNow: () => new Date() }): FakeBilling {
+export function createFakeBilling(
+  device: Pick<Device, 'getLanguageCodes'>,
+  clock: Clock = { getNow: () => new Date() },
+): FakeBilling {
   const listeners = createListeners<[]>();
   let subscription: { plan: PlanId; isTrial: boolean; expiresAt: Date } | null = null;
 
@@ -66,7 +72,13 @@ export function createFakeBilling(clock: Clock = { getNow: () => new Date() }): 
     managementOpenCount: 0,
     async getProducts() {
       await connectToStore();
-      return PRODUCTS.map((product) => ({ ...product, hasTrial: !billing.hasUsedTrial }));
+      // A store formats its prices for the device, whatever language the app is set to.
+      const { formatMoney } = createFormatters(resolveDeviceLanguage(device.getLanguageCodes()));
+      return PRODUCTS.map((product) => ({
+        ...product,
+        displayPrice: formatMoney(product.priceCents, product.currency),
+        hasTrial: !billing.hasUsedTrial,
+      }));
     },
     async purchase(planId) {
       await connectToStore();

@@ -3,6 +3,7 @@ import { subtle } from 'react-native-quick-crypto';
 
 import { defineMailSyncTask } from '@/platform/phone/background-tasks';
 import { createPhonePlatform } from '@/platform/phone/create-phone-platform';
+import { createDevice } from '@/platform/phone/device';
 import { runBackgroundMailSync } from '@/services/mail/background-sync';
 
 import { createFakeAds } from './ads.fake';
@@ -17,7 +18,7 @@ import { createFakeMailClient } from './mail.fake';
 /** The phone's real adapters, except for the three that need an account or a vendor. */
 export function createPhoneRoot(): ComponentType {
   const ads = createFakeAds();
-  const billing = createFakeBilling();
+  const billing = createFakeBilling(createDevice());
   const signingSubtle = subtle as unknown as SigningSubtle;
   const mailClient = createFakeMailClient(signingSubtle);
   const platform = createPhonePlatform({ getTrustedList, AdSlot: ads.AdSlot, billing, mailClient });

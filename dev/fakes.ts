@@ -18,15 +18,16 @@ export type Fakes = ReturnType<typeof createFakes>;
 /** The in-memory stand-ins that Jest, the scripts and the browser share, by `Platform` key. */
 export function createFakes({ readFile }: { readFile: ReadFile }) {
   const clock = createFakeClock();
+  const device = createFakeDevice();
 
   return {
     appLock: createFakeAppLock(),
     backgroundTasks: createFakeBackgroundTasks(),
-    billing: createFakeBilling(clock),
+    billing: createFakeBilling(device, clock),
     calendar: createFakeCalendar(),
     clock,
     contacts: createFakeContacts(),
-    device: createFakeDevice(),
+    device,
     filePicker: createFakeFilePicker(),
     notifications: createFakeNotifications(),
     preferenceStorage: createFakePreferenceStorage(),

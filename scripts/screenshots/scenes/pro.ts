@@ -18,10 +18,23 @@ defineScene('paywall', {}, async ({ app, page, t, capture }) => {
   await page.getByText(t('pro.notices.failed.title')).waitFor();
   await capture('failed');
 
+  await pressButton(t('pro.restore'));
+  await page.getByText(t('pro.notices.restore-failed.title')).waitFor();
+  await capture('restore-failed');
+
   await app.runControl('billingPending');
-  await pressButton(t('common.tryAgain'));
+  await pressButton(t('pro.buyWithTrial'));
   await page.getByText(t('pro.notices.pending.title')).waitFor();
   await capture('pending');
+
+  await pressButton(t('common.done'));
+  await app.evaluate(({ fakes }) => {
+    fakes.billing.purchase = () => Promise.resolve('purchased');
+  });
+  await app.navigate('Paywall');
+  await pressButton(t('pro.buyWithTrial'));
+  await page.getByText(t('pro.notices.unconfirmed.title')).waitFor();
+  await capture('unconfirmed');
 });
 
 defineScene('store', {}, async ({ app, page, t, capture }) => {

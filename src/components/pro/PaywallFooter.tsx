@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { PaywallNotice, usePaywall } from '@/hooks/pro/usePaywall';
 
@@ -51,13 +51,13 @@ export function PaywallFooter({ paywall, onClose }: PaywallFooterProps) {
   return (
     <BottomActionBar>
       {notice && (
-        <View aria-live="polite">
+        <ScrollView className="max-h-48" aria-live="polite">
           <Banner
             tone={NOTICE_TONES[notice]}
             title={t(`pro.notices.${notice}.title`)}
             message={t(`pro.notices.${notice}.message`)}
           />
-        </View>
+        </ScrollView>
       )}
       {product?.hasTrial && !paywall.isSubscribed && !isAwaitingStore && (
         <Text variant="captionStrong" className="text-center">

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../ui/Icon';
+import { LeadingIcon } from '../ui/LeadingIcon';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
 
@@ -22,8 +22,8 @@ export function PaywallHero() {
       </Text>
       <View className="gap-3 pt-2.5">
         {BENEFITS.map(({ key, icon }) => (
-          <View key={key} className="flex-row items-center gap-3">
-            <Icon name={icon} size={20} tone="success" />
+          <View key={key} className="flex-row gap-3">
+            <LeadingIcon textVariant="body" name={icon} size={20} tone="success" />
             <Text className="flex-1">{t(`pro.benefits.${key}`)}</Text>
           </View>
         ))}

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatters } from '@/hooks/useFormatters';
 import type { Product } from '@/platform/billing';
 
 import { CheckMark } from '../ui/CheckMark';
 import { ListRow } from '../ui/ListRow';
-
-const MONTHS_PER_YEAR = 12;
+import { formatMonthlyPrice } from './monthly-price';
 
 interface PlanOptionProps {
   product: Product;
@@ -17,9 +15,8 @@ interface PlanOptionProps {
 
 export function PlanOption({ product, isSelected, onPress }: PlanOptionProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const { planId, displayPrice, priceCents, currency } = product;
-  const monthlyPrice = formatMoney(Math.round(priceCents / MONTHS_PER_YEAR), currency);
+  const { planId, displayPrice } = product;
+  const monthlyPrice = planId === 'annual' ? formatMonthlyPrice(product) : null;
   // The padding makes up for the thinner border, so the content stays still.
   const borderClass = isSelected ? 'border-2 border-primary' : 'border border-border p-px';
 
@@ -31,7 +28,7 @@ export function PlanOption({ product, isSelected, onPress }: PlanOptionProps) {
         leading={<CheckMark isChecked={isSelected} />}
         title={t(`pro.plans.${planId}`)}
         subtitle={
-          planId === 'annual'
+          monthlyPrice
             ? t('pro.monthlyEquivalent', { price: monthlyPrice })
             : t('pro.cancelAnyTime')
         }

@@ -2,12 +2,12 @@ import type { proText as english } from '../en/pro';
 
 export const proText: typeof english = {
   name: 'Faldone PRO',
-  headline: 'Le fatture si\narchiviano da\u00a0sole.',
+  headline: 'Le fatture\narrivano da\u00a0sole.',
   benefits: {
-    mail: 'Import automatico da PEC e IMAP',
+    mail: 'Importazione da PEC ed email',
     calendar: 'Scadenze nel tuo calendario',
-    tags: 'Etichette e azioni multiple',
-    accountant: 'Export per il commercialista',
+    tags: 'Etichette e selezione multipla',
+    accountant: 'Esportazione per il commercialista',
     ads: 'Nessuna pubblicità',
   },
   plans: { annual: 'Annuale', monthly: 'Mensile' },
@@ -20,7 +20,7 @@ export const proText: typeof english = {
     monthly: 'Gratis per 30 giorni, poi {{price}} al mese.',
   },
   renewalTerms:
-    'Addebito sul tuo account dello store e rinnovo automatico, salvo disdetta nello store almeno 24 ore prima. Se disdici, i documenti restano tuoi.',
+    'Paghi con l’account dello store. Il rinnovo è automatico, salvo disdetta almeno 24 ore prima. Se disdici, i documenti restano tuoi.',
   termsLink: 'Termini d’uso',
   privacyLink: 'Informativa privacy',
   buy: 'Acquista · {{price}}',
@@ -29,19 +29,19 @@ export const proText: typeof english = {
   restorePurchases: 'Ripristina gli acquisti',
   manage: 'Gestisci l’abbonamento',
   activated: 'PRO è attivo. Grazie!',
-  lapsed: 'Il tuo abbonamento PRO è terminato: non è stato modificato nulla.',
-  manageFailed: 'Lo store non si è aperto. Gestisci l’abbonamento dall’app dello store.',
+  lapsed: 'L’abbonamento PRO è scaduto, quindi la modifica non è stata fatta.',
+  manageFailed: 'Non è stato possibile aprire lo store. Aprilo tu per gestire l’abbonamento.',
   notices: {
     slow: {
       title: 'Lo store tarda a rispondere',
-      message: 'I prezzi compariranno appena risponde. Puoi anche riprovare.',
+      message: 'I prezzi compaiono appena risponde. Puoi anche riprovare.',
     },
     unreachable: {
-      title: 'Lo store non è raggiungibile',
+      title: 'Store non raggiungibile',
       message: 'Controlla la connessione e riprova. I tuoi documenti restano disponibili offline.',
     },
     failed: {
-      title: 'L’acquisto non è andato a buon fine',
+      title: 'Acquisto non riuscito',
       message: 'Controlla la connessione e riprova. Se vedi un addebito, tocca Ripristina.',
     },
     pending: {
@@ -71,7 +71,7 @@ export const proText: typeof english = {
     active: 'Attivo',
     plan: { annual: 'Piano annuale', monthly: 'Piano mensile' },
     trialUntil: 'Prova gratuita fino al {{date}}',
-    activeUntil: 'Periodo in corso fino al {{date}}',
-    awaitingRenewal: 'In attesa che lo store confermi il rinnovo',
+    activeUntil: 'Attivo fino al {{date}}',
+    awaitingRenewal: 'In attesa della conferma del rinnovo',
   },
 };

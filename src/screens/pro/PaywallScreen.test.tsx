@@ -28,7 +28,7 @@ it('buys the selected plan and replaces itself with the destination', async () =
   const { waitForRoutes } = await openPaywall(services, { destination: 'Tags' });
 
   await userEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
-  expect(screen.getByText('Free for 30 days, then 3,99 € a month.')).toBeOnTheScreen();
+  expect(screen.getByText('Free for 30 days, then €3.99 a month.')).toBeOnTheScreen();
   await pressButton(BUY_LABEL);
 
   await waitForRoutes('Tabs', 'Tags');
@@ -42,7 +42,7 @@ it('promises no trial to an account that has used it', async () => {
 
   await openPaywall(services);
 
-  expect(await screen.findByRole('button', { name: 'Buy · 29,99 € / year' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Buy · €29.99 / year' })).toBeOnTheScreen();
   expect(screen.queryByText(/30 days/)).toBeNull();
 });
 
