@@ -48,7 +48,7 @@ defineScene('search', { documents: 'samples' }, async ({ page, t, capture }) => 
   await capture('suggestions');
 });
 
-defineScene('filters', { documents: 'samples' }, async ({ page, t, capture }) => {
+defineScene('filters', { documents: 'samples' }, async ({ app, page, t, capture }) => {
   const pressButton = (name: string) =>
     page.getByRole('button', { name, exact: true }).last().click();
   await pressButton(t('documents.filters.title'));
@@ -60,12 +60,15 @@ defineScene('filters', { documents: 'samples' }, async ({ page, t, capture }) =>
   await pressButton(t('documents.filters.customDates'));
   await page.getByLabel(t('documents.filters.minAmount')).fill('200');
   await page.getByLabel(t('documents.filters.maxAmount')).fill('50');
-  await page.getByText(t('common.pro'), { exact: true }).scrollIntoViewIfNeeded();
+  await app.scrollBy(1000);
   await capture('reversed-range');
 
-  await page.getByText(t('documents.filters.anyCounterparty')).click();
+  await pressButton(t('documents.filters.chooseCounterparty'));
   await page.getByRole('searchbox', { name: t('documents.filters.counterpartySearch') }).waitFor();
   await capture('counterparty');
+  await page.getByRole('button', { name: /^Cantina Colle.*IT\d+$/ }).click();
+  await page.getByText(t('common.pro'), { exact: true }).scrollIntoViewIfNeeded();
+  await capture('counterparty-chosen');
 });
 
 defineScene('stress', { documents: 'stress', isPro: true }, async ({ app, page, t, capture }) => {
@@ -75,6 +78,9 @@ defineScene('stress', { documents: 'stress', isPro: true }, async ({ app, page, 
   await capture('rows');
   await page.getByTestId('document-row').first().click({ delay: 700 });
   await capture('selection');
+  await page.getByRole('button', { name: t('bulk.selectAllResults') }).click();
+  await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
+  await capture('delete');
 });
 
 defineScene('failure', { documents: 'samples' }, async ({ app, page, t, capture }) => {

@@ -1,6 +1,6 @@
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
-import { SectionHeader } from '../ui/SectionHeader';
+import { FilterSection } from './FilterSection';
 
 interface ChoiceFilterProps<Value> {
   title: string;
@@ -15,8 +15,7 @@ export function ChoiceFilter<Value extends string>(props: ChoiceFilterProps<Valu
   const toggleValue = (value: Value) =>
     onChange(options.filter((option) => values.includes(option) !== (option === value)));
   return (
-    <>
-      <SectionHeader title={title} />
+    <FilterSection title={title}>
       <ChipRow isWrapping>
         {options.map((option) => (
           <Chip
@@ -27,6 +26,6 @@ export function ChoiceFilter<Value extends string>(props: ChoiceFilterProps<Valu
           />
         ))}
       </ChipRow>
-    </>
+    </FilterSection>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDocumentYears } from '@/hooks/documents/useFilterOptions';
 import { useToday } from '@/hooks/useToday';
@@ -14,7 +15,8 @@ import {
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { DateField } from '../ui/DateField';
-import { SectionHeader } from '../ui/SectionHeader';
+import { useTextLayout } from '../ui/useTextLayout';
+import { FilterSection } from './FilterSection';
 
 interface DateFilterProps {
   range: Partial<DateRange> | undefined;
@@ -25,6 +27,7 @@ interface DateFilterProps {
 export function DateFilter({ range, error, onChange }: DateFilterProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const { isNarrow } = useTextLayout();
   const { data: years = [] } = useDocumentYears();
   const [isCustomChosen, setIsCustomChosen] = useState(false);
   const presets = [
@@ -43,8 +46,7 @@ export function DateFilter({ range, error, onChange }: DateFilterProps) {
   }
 
   return (
-    <>
-      <SectionHeader title={t('documents.filters.date')} />
+    <FilterSection title={t('documents.filters.date')}>
       <ChipRow isWrapping>
         {presets.map((preset) => {
           const isSelected = !isCustom && preset === selectedPreset;
@@ -69,17 +71,21 @@ export function DateFilter({ range, error, onChange }: DateFilterProps) {
           }}
         />
       </ChipRow>
-      {isCustom &&
-        (['from', 'to'] as const).map((bound) => (
-          <DateField
-            key={bound}
-            label={t(`documents.filters.${bound}Date`)}
-            value={range?.[bound] ?? null}
-            error={bound === 'to' ? error : undefined}
-            onChange={(date) => changeBound(bound, date)}
-            onClear={() => changeBound(bound, undefined)}
-          />
-        ))}
-    </>
+      {isCustom && (
+        <View className={isNarrow ? 'gap-2' : 'flex-row gap-2'}>
+          {(['from', 'to'] as const).map((bound) => (
+            <DateField
+              key={bound}
+              isFlexible={!isNarrow}
+              label={t(`documents.filters.${bound}Date`)}
+              value={range?.[bound] ?? null}
+              error={bound === 'to' ? error : undefined}
+              onChange={(date) => changeBound(bound, date)}
+              onClear={() => changeBound(bound, undefined)}
+            />
+          ))}
+        </View>
+      )}
+    </FilterSection>
   );
 }

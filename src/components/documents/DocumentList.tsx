@@ -14,7 +14,7 @@ import type { useSelection } from '@/hooks/bulk/useSelection';
 import { useDocumentList } from '@/hooks/documents/useDocumentList';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { hasCriteria } from '@/services/search/filter-rules';
-import type { DocumentQuery, DocumentSort, ListedDocument } from '@/services/search/search.types';
+import type { DocumentQuery, ListedDocument } from '@/services/search/search.types';
 
 import { AdBanner } from '../ads/AdBanner';
 import { ListGroupItem, type GroupPosition } from '../ui/ListGroupItem';
@@ -23,10 +23,8 @@ import { QueryBoundary } from '../ui/QueryBoundary';
 import { useContentPadding } from '../ui/useContentPadding';
 import { DocumentRow } from './DocumentRow';
 import { DocumentSectionHeader } from './DocumentSectionHeader';
-import { buildListItems, type ListItem } from './list-items';
+import { buildListItems, getDateStyle, type ListItem } from './list-items';
 import { ResultLine } from './ResultLine';
-
-const DATE_STYLES = { date: 'short', dueDate: 'due', total: 'full', counterparty: 'full' } as const;
 
 /** Anchoring on a row would move the search field whenever the results change. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -34,20 +32,20 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 interface ListRowProps {
   document: ListedDocument;
   position: GroupPosition;
-  sortField: DocumentSort['field'];
+  dateStyle: ReturnType<typeof getDateStyle>;
   isSelected: boolean | undefined;
   onOpen: (document: ListedDocument) => void;
   onToggle: (documentId: number) => void;
 }
 
 const DocumentListRow = memo(function DocumentListRow(props: ListRowProps) {
-  const { document, position, sortField, isSelected, onOpen, onToggle } = props;
+  const { document, position, dateStyle, isSelected, onOpen, onToggle } = props;
   return (
     <View className={position === 'last' || position === 'only' ? 'pb-3' : 'pb-0'}>
       <ListGroupItem position={position}>
         <DocumentRow
           document={document}
-          dateStyle={DATE_STYLES[sortField]}
+          dateStyle={dateStyle}
           isSelected={isSelected}
           onPress={() => (isSelected === undefined ? onOpen(document) : onToggle(document.id))}
           onLongPress={() => onToggle(document.id)}
@@ -98,7 +96,7 @@ export function DocumentList(props: DocumentListProps) {
       <DocumentListRow
         document={item.document}
         position={item.position}
-        sortField={sortField}
+        dateStyle={getDateStyle(loadedQuery)}
         isSelected={selection.isSelecting ? selection.selectedIds.has(item.document.id) : undefined}
         onOpen={openRow}
         onToggle={selection.toggleSelection}

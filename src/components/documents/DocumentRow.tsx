@@ -18,6 +18,7 @@ import {
   getDocumentIcon,
   getDocumentStatus,
   getDocumentTypeLabel,
+  getNumberTitle,
   SIGNATURE_BADGES,
 } from './document-row-view';
 
@@ -47,7 +48,7 @@ export function DocumentRow({
   const { isNarrow: isStacked, isLargeText } = useTextLayout();
   const { highlights, totalCents, currency, date, dueDate, signatureStatus } = document;
 
-  const title = isCounterpartyHidden ? document.subtitle : document.title;
+  const title = isCounterpartyHidden ? getNumberTitle(document, t) : document.title;
   const subtitle = isCounterpartyHidden ? '' : document.subtitle;
   const amount = totalCents === null ? '' : formatMoney(totalCents, currency ?? undefined);
   const status = getDocumentStatus(document, useToday(), t);
@@ -58,7 +59,7 @@ export function DocumentRow({
       : (dateStyle === 'short' ? formatShortDate : formatDate)(date);
 
   const accessibilityLabel = [
-    title,
+    isCounterpartyHidden ? document.subtitle : title,
     getDocumentTypeLabel(document, t),
     subtitle,
     dateLabel,
@@ -102,7 +103,7 @@ export function DocumentRow({
         <View className="flex-row flex-wrap items-center gap-x-2">
           <HighlightedText
             variant="bodyStrong"
-            numberOfLines={isStacked ? 2 : 1}
+            numberOfLines={isStacked || isCounterpartyHidden ? 2 : 1}
             className="shrink grow basis-24"
             text={title}
             ranges={highlights?.title ?? []}
@@ -130,7 +131,7 @@ export function DocumentRow({
           </View>
           {!isStacked && statusChip}
         </View>
-        {isStacked && (
+        {isStacked && (!!amount || !!status) && (
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
             {amountText}
             {statusChip}

@@ -12,14 +12,14 @@ import { changeDocumentQuery } from '@/store/document-query.store';
 
 import { TagFilter } from '../tags/TagFilter';
 import { Button } from '../ui/Button';
-import { PickerField } from '../ui/PickerField';
-import { SectionHeader } from '../ui/SectionHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { AmountFilter } from './AmountFilter';
 import { ChoiceFilter } from './ChoiceFilter';
+import { CounterpartyFilter } from './CounterpartyFilter';
 import { CounterpartySheet } from './CounterpartySheet';
 import { DateFilter } from './DateFilter';
+import { FilterSection } from './FilterSection';
 
 const KINDS = ['invoice', 'signed', 'email', 'other'] as const;
 const DIRECTIONS = [undefined, 'received', 'issued'] as const;
@@ -79,16 +79,17 @@ export function FilterSheet({ isOpen, criteria, onClose }: FilterSheetProps) {
           values={choices.kinds}
           onChange={(kinds) => changeChoices({ kinds })}
         />
-        <SectionHeader title={t('documents.filters.direction')} />
-        <SegmentedControl
-          accessibilityLabel={t('documents.filters.direction')}
-          options={DIRECTIONS.map((value) => ({
-            value,
-            label: t(`documents.filters.directions.${value ?? 'any'}`),
-          }))}
-          value={choices.direction}
-          onChange={(direction) => changeChoices({ direction })}
-        />
+        <FilterSection title={t('documents.filters.direction')}>
+          <SegmentedControl
+            accessibilityLabel={t('documents.filters.direction')}
+            options={DIRECTIONS.map((value) => ({
+              value,
+              label: t(`documents.filters.directions.${value ?? 'any'}`),
+            }))}
+            value={choices.direction}
+            onChange={(direction) => changeChoices({ direction })}
+          />
+        </FilterSection>
         <ChoiceFilter
           title={t('documents.filters.status')}
           options={PAYMENT_STATUSES}
@@ -102,12 +103,9 @@ export function FilterSheet({ isOpen, criteria, onClose }: FilterSheetProps) {
           onChange={(dateRange) => changeChoices({ dateRange })}
         />
         <AmountFilter form={form} />
-        <PickerField
-          label={t('documents.filters.counterparty')}
-          icon="person-outline"
-          placeholder={t('documents.filters.anyCounterparty')}
-          value={choices.counterpartyId === undefined ? null : counterpartyName}
-          onPress={() => setIsChoosingCounterparty(true)}
+        <CounterpartyFilter
+          name={choices.counterpartyId === undefined ? null : counterpartyName}
+          onChoose={() => setIsChoosingCounterparty(true)}
           onClear={() => changeChoices({ counterpartyId: undefined })}
         />
         <ChoiceFilter

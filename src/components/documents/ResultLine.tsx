@@ -8,10 +8,12 @@ import type { DocumentQuery, InvoiceSum } from '@/services/search/search.types';
 
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
+import { useTextLayout } from '../ui/useTextLayout';
 
 export function ResultLine({ query }: { query: DocumentQuery }) {
   const { t } = useTranslation();
   const { formatInteger, formatMoney } = useFormatters();
+  const { isNarrow } = useTextLayout();
   const { data, isError, refetch } = useResultTotals(query);
   const totals = isError ? undefined : data;
   const sums = totals?.sums ?? [];
@@ -22,6 +24,9 @@ export function ResultLine({ query }: { query: DocumentQuery }) {
       count: totals.documentCount,
       formattedCount: formatInteger(totals.documentCount),
     });
+  // With little room, the sort order would push the sum onto a second line.
+  const title =
+    countLabel && !isNarrow ? `${countLabel} · ${sortLabel}` : (countLabel ?? sortLabel);
 
   const isPartlyOpen = (sum: InvoiceSum) =>
     selectsOpenInvoices(query.filters) && sum.openCents !== sum.totalCents;
@@ -37,7 +42,7 @@ export function ResultLine({ query }: { query: DocumentQuery }) {
   return (
     <View testID="result-line" aria-live="polite" className="gap-1">
       <SectionHeader
-        title={countLabel ? `${countLabel} · ${sortLabel}` : sortLabel}
+        title={title}
         detail={inlineSum && formatSum(inlineSum)}
         action={
           isError ? { label: t('common.tryAgain'), onPress: () => void refetch() } : undefined

@@ -33,6 +33,14 @@ export function getDocumentTypeLabel({ kind, balance, direction }: DocumentSumma
   return t(`documents.row.types.${direction === 'issued' ? 'issued' : 'received'}`);
 }
 
+/** The title of a row that omits the counterparty. */
+export function getNumberTitle(
+  { balance, subtitle }: Pick<DocumentSummary, 'balance' | 'subtitle'>,
+  t: TFunction,
+) {
+  return balance === 'credit' ? `${t('documents.row.types.credit')} ${subtitle}` : subtitle;
+}
+
 export function getDocumentStatus(
   document: DocumentSummary,
   today: IsoDate,
@@ -47,5 +55,6 @@ export function getDocumentStatus(
   if (balance === 'credit' && paymentStatus === 'unpaid') {
     return { label: t('documents.row.openCredit'), tone: 'info' };
   }
-  return { label: t(`common.paymentStatus.${paymentStatus}`), tone: PAYMENT_TONES[paymentStatus] };
+  const labelGroup = balance === 'credit' ? 'payments.creditStatus' : 'common.paymentStatus';
+  return { label: t(`${labelGroup}.${paymentStatus}`), tone: PAYMENT_TONES[paymentStatus] };
 }

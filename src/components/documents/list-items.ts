@@ -1,5 +1,5 @@
 import type { LoadedDocuments } from '@/hooks/documents/useDocumentList';
-import type { DocumentSort, ListedDocument } from '@/services/search/search.types';
+import type { DocumentQuery, ListedDocument } from '@/services/search/search.types';
 
 import { getGroupPosition, type GroupPosition } from '../ui/ListGroupItem';
 
@@ -13,16 +13,28 @@ export type ListItem =
   | { type: 'row'; key: string; document: ListedDocument; position: GroupPosition }
   | { type: 'ad'; key: string };
 
-/** Totals form one run without a header. */
+/** The matches of a text are few and far apart, so most sections would hold a single row. */
+function isUngroupedSearch({ text, sort }: DocumentQuery) {
+  return text.trim() !== '' && sort.field !== 'dueDate';
+}
+
+/** A row omits the year only under a month header. */
+export function getDateStyle(query: DocumentQuery) {
+  if (query.sort.field === 'dueDate') return 'due';
+  return query.sort.field === 'date' && !isUngroupedSearch(query) ? 'short' : 'full';
+}
+
+/** Totals and the matches of a text form one run without a header. */
 function getSection(
   { sortValue }: ListedDocument,
-  field: DocumentSort['field'],
+  query: DocumentQuery,
   monthCounts: LoadedDocuments['monthCounts'],
 ): Section | null {
+  const { field } = query.sort;
   if (sortValue === null) {
     return { type: 'missing', key: field === 'total' ? 'noTotal' : 'noDueDate' };
   }
-  if (typeof sortValue === 'number') return null;
+  if (typeof sortValue === 'number' || isUngroupedSearch(query)) return null;
   if (field === 'counterparty') {
     return { type: 'initial', key: /^[a-z]/.exec(sortValue)?.[0].toUpperCase() ?? '#' };
   }
@@ -33,7 +45,7 @@ function getSection(
 function groupBySection({ documents, monthCounts, query }: LoadedDocuments) {
   const groups: { section: Section | null; documents: ListedDocument[] }[] = [];
   for (const document of documents) {
-    const section = getSection(document, query.sort.field, monthCounts);
+    const section = getSection(document, query, monthCounts);
     const lastGroup = groups.at(-1);
     if (lastGroup && lastGroup.section?.key === section?.key) lastGroup.documents.push(document);
     else groups.push({ section, documents: [document] });

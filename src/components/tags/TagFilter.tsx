@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useTags } from '@/hooks/tags/useTags';
 
+import { FilterSection } from '../documents/FilterSection';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { QueryBoundary } from '../ui/QueryBoundary';
-import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { LockedTagsRow } from './LockedTagsRow';
 
@@ -27,8 +27,7 @@ export function TagFilter({ tagIds = [], onChange, isPro, onLockedPress }: TagFi
     onChange(tagIds.includes(tagId) ? tagIds.filter((id) => id !== tagId) : [...tagIds, tagId]);
 
   return (
-    <>
-      <SectionHeader title={t('tags.title')} />
+    <FilterSection title={t('tags.title')}>
       <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />}>
         {(tags) =>
           tags.length === 0 ? (
@@ -49,6 +48,6 @@ export function TagFilter({ tagIds = [], onChange, isPro, onLockedPress }: TagFi
           )
         }
       </QueryBoundary>
-    </>
+    </FilterSection>
   );
 }

@@ -61,6 +61,16 @@ describe('DocumentsScreen', () => {
     await waitFor(() => expect(screen.queryByText('Recent searches')).toBeNull());
   });
 
+  it('lists the matches of a text with full dates and no month headers', async () => {
+    await renderDocuments();
+    expect(screen.getByRole('heading', { name: 'January 2027' })).toBeVisible();
+
+    await searchDocuments('catalogo');
+
+    await expectRows(['5 Jan 2027']);
+    expect(screen.queryByRole('heading', { name: 'January 2027' })).toBeNull();
+  });
+
   it('counts the draft filters live and applies them as a removable chip', async () => {
     await renderDocuments();
     await pressButton('Filters');
