@@ -1,4 +1,6 @@
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type FormatterModule, type TFunction } from 'i18next';
+
+import { createNumberFormatters } from '@/lib/format-numbers';
 
 import { english } from './en';
 import { italian } from './it';
@@ -12,7 +14,19 @@ declare module 'i18next' {
 export const LANGUAGES = ['it', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export const i18n = createInstance();
+/** Groups the thousands of every `{{count}}`. Other numbers, such as a year, stay ungrouped. */
+const countFormatter: FormatterModule = {
+  type: 'formatter',
+  init: () => undefined,
+  add: () => undefined,
+  addCached: () => undefined,
+  format: (value: string | number, _format, language, options) =>
+    options?.interpolationkey === 'count'
+      ? createNumberFormatters(language as Language).formatInteger(Number(value))
+      : (value as string),
+};
+
+export const i18n = createInstance().use(countFormatter);
 
 void i18n.init({
   resources: { en: { translation: english }, it: { translation: italian } },
@@ -20,7 +34,7 @@ void i18n.init({
   fallbackLng: 'en',
   initAsync: false,
   // React renders text as text, and the PDF templates escape every value themselves.
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, alwaysFormat: true },
 });
 
 /** For code outside React, such as PDF templates and reminders. */
