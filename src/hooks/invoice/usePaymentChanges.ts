@@ -17,7 +17,7 @@ export function usePaymentChanges({ ledger, content }: InvoiceDetail) {
   const { invoiceId } = ledger;
   const playHaptic = (isPaid: boolean) => device.playHaptic(isPaid ? 'success' : 'selection');
 
-  const restoration = useSaveMutation(paymentService.restoreLedger);
+  const restoration = useSaveMutation(paymentService.restorePaidAmounts);
 
   const statusChange = useSaveMutation(async (status: 'paid' | 'unpaid') => {
     await paymentService.setPaymentStatus([invoiceId], status);

@@ -10,12 +10,3 @@ export function withPaidUpTo(ledger: InvoiceLedger, date: IsoDate): InvoiceLedge
     .filter(({ dueDate }) => dueDate !== null && dueDate <= date)
     .reduce((result, { index }) => withInstalmentPaid(result, index, true), ledger);
 }
-
-/** Takes only the paid amounts from `previous`, so a due date that moved since then stays. */
-export function withPaidAmountsOf(ledger: InvoiceLedger, previous: InvoiceLedger): InvoiceLedger {
-  const instalments = ledger.instalments.map((instalment) => ({
-    ...instalment,
-    paidCents: previous.instalments.find(({ index }) => index === instalment.index)?.paidCents ?? 0,
-  }));
-  return { ...ledger, instalments, paidCents: previous.paidCents };
-}

@@ -3,12 +3,12 @@ import type { IsoDate } from '@/lib/dates';
 import { createTimeSlicer } from '@/lib/scheduling';
 
 import type { DocumentService } from '../documents/document.service';
-import { getPaymentStatus, withPaymentStatus } from '../payments/payment-rules';
+import { getPaymentStatus, withPaidAmountsOf, withPaymentStatus } from '../payments/payment-rules';
 import { listLedgers, saveLedgers } from '../payments/payment.repository';
 import type { InvoiceLedger } from '../payments/payment.types';
 import type { EntitlementService } from '../pro/entitlement.service';
 import type { ServiceContext } from '../service-context';
-import { withPaidAmountsOf, withPaidUpTo } from './bulk-rules';
+import { withPaidUpTo } from './bulk-rules';
 import { listIdsDueBy, listOverdueIds } from './bulk.repository';
 import type { ProgressListener, UndoableChange } from './bulk.types';
 

@@ -102,10 +102,13 @@ export function listDayCounts(executor: SqlExecutor, { from, to }: DateRange) {
   );
 }
 
+/** An instalment counts at most what its invoice has open, which a negative payment row lowers. */
 export async function listOpenSums(executor: SqlExecutor, { from, to }: DateRange) {
   const rows = await executor.getAll<Omit<OpenSum, 'isReceivable'> & { isReceivable: number }>(
     `SELECT ${CURRENCY} AS currency, ${IS_RECEIVABLE} AS isReceivable,
-       sum(deadlines.amount_cents - coalesce(instalments.paid_cents, 0)) AS openCents
+       sum(coalesce(
+         min(instalments.amount_cents - instalments.paid_cents, documents.open_cents),
+         deadlines.amount_cents)) AS openCents
      FROM ${DEADLINE_SOURCE}
      WHERE is_done = 0 AND deadlines.date BETWEEN ? AND ? AND deadlines.amount_cents IS NOT NULL
      GROUP BY 1, 2 ORDER BY ${CURRENCY} <> '${DEFAULT_CURRENCY}', 1`,

@@ -90,6 +90,28 @@ describe("an instalment's deadline", () => {
     });
   });
 
+  it('keeps a date that moved between the tick and its undo', async () => {
+    const { invoiceId, deadlineIds } = await importInstalments(services);
+    const undoChange = await services.deadlineService.setDeadlineDone(deadlineIds[0], true);
+    await editDeadline(services, deadlineIds[0], { date: '2027-01-20' });
+
+    await undoChange();
+
+    expect(await services.documentService.getDocument(invoiceId)).toMatchObject({
+      dueDate: '2027-01-20',
+    });
+  });
+
+  it("adds no more to its month's sum than its invoice has open", async () => {
+    await importInstalments(services, {
+      payments: [{ dueDate: '2027-01-15', amount: 142 }, { amount: -20 }],
+    });
+
+    const { openSums } = await services.deadlineService.getMonth('2027-01-15');
+
+    expect(openSums).toMatchObject([{ openCents: 12_200 }]);
+  });
+
   it('takes a title, date and reminder but keeps its amount and invoice', async () => {
     const { invoiceId, deadlineIds } = await importInstalments(services);
     const changes = { title: 'Catalogues', date: '2027-01-20', reminderMinutes: null };

@@ -5,8 +5,8 @@ import { CodedError } from '@/lib/errors';
 import { getPeriod, getPeriodRange } from '@/lib/periods';
 
 import { findDocument } from '../documents/document.repository';
-import { withInstalmentPaid } from '../payments/payment-rules';
-import { changeLedgers, saveLedgers } from '../payments/payment.repository';
+import { withInstalmentPaid, withPaidAmountsOf } from '../payments/payment-rules';
+import { changeLedgers } from '../payments/payment.repository';
 import type { ServiceContext } from '../service-context';
 import {
   countOpenDeadlinesBefore,
@@ -66,10 +66,15 @@ async function changeDoneState(
     await updateRow(transaction, 'deadlines', deadlineId, { is_done: Number(isDone) });
     return (executor) => updateRow(executor, 'deadlines', deadlineId, { is_done: Number(wasDone) });
   }
-  const previousLedgers = await changeLedgers(transaction, [instalment.invoiceId], (ledger) =>
+  const invoiceIds = [instalment.invoiceId];
+  const [previous] = await changeLedgers(transaction, invoiceIds, (ledger) =>
     withInstalmentPaid(ledger, instalment.index, isDone),
   );
-  return (executor) => saveLedgers(executor, previousLedgers);
+  return async (executor) => {
+    await changeLedgers(executor, invoiceIds, (ledger) =>
+      withPaidAmountsOf(ledger, previous ?? ledger),
+    );
+  };
 }
 
 export function createDeadlineService({ database }: ServiceContext) {

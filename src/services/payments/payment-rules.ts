@@ -3,7 +3,7 @@ import { sumCents } from '@/lib/money';
 import type { InvoiceAmounts, ParsedInvoice } from '@/parsers/fatturapa/fatturapa.types';
 
 import type { DocumentSummary } from '../documents/document.types';
-import type { Instalment, PaymentLedger, PaymentStatus } from './payment.types';
+import type { Instalment, InvoiceLedger, PaymentLedger, PaymentStatus } from './payment.types';
 
 /** Returns one of the invoice's amounts so that a credit is negative, whatever sign its file uses. */
 export function toSignedCents({ balance, totalCents }: InvoiceAmounts, cents: number): number {
@@ -123,4 +123,13 @@ export function withInstalmentPaid<Ledger extends PaymentLedger>(
   const changed = { ...ledger, instalments, paidCents };
   // When the other instalments alone reach the total, only reopening all of them reopens this one.
   return !isPaid && getPaymentStatus(changed) === 'paid' ? withPaidAmount(ledger, 0) : changed;
+}
+
+/** Takes only the paid amounts from `previous`, so a due date that moved since then stays. */
+export function withPaidAmountsOf(ledger: InvoiceLedger, previous: InvoiceLedger): InvoiceLedger {
+  const instalments = ledger.instalments.map((instalment) => ({
+    ...instalment,
+    paidCents: previous.instalments.find(({ index }) => index === instalment.index)?.paidCents ?? 0,
+  }));
+  return { ...ledger, instalments, paidCents: previous.paidCents };
 }

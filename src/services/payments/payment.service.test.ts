@@ -1,4 +1,6 @@
 import type { InvoiceOptions } from '../../../dev/builders/invoice';
+import { editDeadline } from '../../../test/support/deadlines';
+import { getInvoiceDetail } from '../../../test/support/invoice-detail';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 
 const TWO_INSTALMENTS = { payments: [{ dueDate: '2027-02-15' }, { dueDate: '2027-01-15' }] };
@@ -88,6 +90,20 @@ describe('paymentService', () => {
     await paymentService.setPaymentStatus([invoiceId], 'paid');
 
     expect(await getState()).toMatchObject({ paymentStatus: null, openCents: 0 });
+  });
+
+  it('restores an earlier paid amount without the due dates of that time', async () => {
+    const services = await setUpInvoice({ payments: [{ dueDate: '2027-01-15' }] });
+    const { paymentService, invoiceId, getState } = services;
+    await paymentService.setPaidAmount(invoiceId, 2200);
+    const { ledger } = await getInvoiceDetail(services, invoiceId);
+    await paymentService.setPaymentStatus([invoiceId], 'paid');
+    const { deadlines } = await services.deadlineService.listDay('2027-01-15', 1);
+    await editDeadline(services, deadlines[0].id, { date: '2027-03-01' });
+
+    await paymentService.restorePaidAmounts(ledger);
+
+    expect(await getState()).toMatchObject({ openCents: 10_000, dueDate: '2027-03-01' });
   });
 
   it.each([-1, 0.5, NaN])('rejects paidCents %s', async (paidCents) => {

@@ -1,6 +1,11 @@
 import type { ServiceContext } from '../service-context';
-import { withInstalmentPaid, withPaidAmount, withPaymentStatus } from './payment-rules';
-import { changeLedgers, saveLedgers } from './payment.repository';
+import {
+  withInstalmentPaid,
+  withPaidAmount,
+  withPaidAmountsOf,
+  withPaymentStatus,
+} from './payment-rules';
+import { changeLedgers } from './payment.repository';
 import type { InvoiceLedger } from './payment.types';
 
 export type PaymentService = ReturnType<typeof createPaymentService>;
@@ -27,8 +32,8 @@ export function createPaymentService({ database }: ServiceContext) {
     setInstalmentPaid: (invoiceId: number, instalmentIndex: number, isPaid: boolean) =>
       commitChange([invoiceId], (ledger) => withInstalmentPaid(ledger, instalmentIndex, isPaid)),
 
-    /** Undoes a change by writing `ledger` as it was read before. */
-    restoreLedger: (ledger: InvoiceLedger) =>
-      database.runTransaction((transaction) => saveLedgers(transaction, [ledger])),
+    /** Undoes a change. `previous` was read before it. */
+    restorePaidAmounts: (previous: InvoiceLedger) =>
+      commitChange([previous.invoiceId], (ledger) => withPaidAmountsOf(ledger, previous)),
   };
 }

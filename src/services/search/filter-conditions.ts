@@ -66,7 +66,8 @@ export function buildOpenAmount(filters: DocumentFilters, today: IsoDate): SqlFr
   const isOverdueOnly = filters.paymentStatuses?.join() === 'overdue';
   const range = filters.dueDateRange ?? (isOverdueOnly ? { to: addCalendarDays(today, -1) } : null);
   if (!range) return sql`open_cents`;
-  return sql`(SELECT sum(instalments.amount_cents - instalments.paid_cents)
+  // A negative payment row makes the other instalments add up to more than is open.
+  return sql`min(open_cents, (SELECT sum(instalments.amount_cents - instalments.paid_cents)
               FROM deadlines JOIN instalments USING (invoice_id, instalment_index)
-              WHERE ${matchOpenDeadline(range)})`;
+              WHERE ${matchOpenDeadline(range)}))`;
 }

@@ -66,6 +66,19 @@ describe('searchService', () => {
     });
   });
 
+  it('never counts more as overdue than is left to pay after a negative payment row', async () => {
+    const services = await createTestServices();
+    await importInvoice(services, {
+      ...withTotal(80),
+      payments: [{ dueDate: '2027-01-09', amount: 100 }, { amount: -20 }],
+    });
+
+    expect(await services.searchService.getOpenFigures()).toMatchObject({
+      toPay: [{ openCents: 8000 }],
+      overdue: [{ openCents: 8000 }],
+    });
+  });
+
   it('counts an issued invoice as money to collect, even when it is late', async () => {
     const services = await createTestServices();
     await services.ownIdService.setOwnVatId('IT00990000999');
