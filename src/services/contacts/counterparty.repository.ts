@@ -23,7 +23,10 @@ export async function findOrCreateContact(executor: SqlExecutor, party: Party) {
 }
 
 /** Deletes those of `contactIds` that have no document and that the user never edited or saved. */
-export async function deleteUnusedContacts(executor: SqlExecutor, contactIds: readonly number[]) {
+export async function deleteUnusedContacts(
+  executor: SqlExecutor,
+  contactIds: readonly (number | null)[],
+) {
   await executor.run(
     `DELETE FROM contacts
      WHERE id IN ${JSON_LIST} AND NOT is_manual AND device_contact_id IS NULL

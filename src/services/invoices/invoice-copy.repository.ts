@@ -19,6 +19,12 @@ export async function saveCopy(executor: SqlExecutor, copy: InvoiceCopy): Promis
   );
 }
 
+export async function markCopyReviewed(executor: SqlExecutor, documentId: number): Promise<void> {
+  await executor.run('UPDATE invoice_copies SET is_reviewed = 1 WHERE document_id = ?', [
+    documentId,
+  ]);
+}
+
 export async function listCopies(executor: SqlExecutor, invoiceId: number) {
   const rows = await executor.getAll<CopyRow>(
     `${SELECT_COPIES} WHERE invoice_id = ? ORDER BY document_id`,

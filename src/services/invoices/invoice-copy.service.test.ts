@@ -1,3 +1,4 @@
+import { buildEmail } from '../../../dev/builders/email';
 import { buildInvoiceBytes, type InvoiceOptions } from '../../../dev/builders/invoice';
 import { getInvoiceDetail } from '../../../test/support/invoice-detail';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';
@@ -48,6 +49,27 @@ describe('invoiceCopyService', () => {
     ]);
   });
 
+  it('removes the contact of a customer that the adopted copy corrects', async () => {
+    const services = await createTestServices();
+    const supplier = { vatId: 'IT00990000999' };
+    await services.ownIdService.setOwnVatId(supplier.vatId);
+    await importInvoice(services, {
+      supplier,
+      customer: { name: 'Wrong', vatId: 'IT00990000051' },
+    });
+    const copy = buildInvoiceBytes({
+      supplier,
+      customer: { name: 'Right', vatId: 'IT00990000069' },
+    });
+    const { storedDocumentIds } = await importFile(services, 'copy.xml', copy);
+
+    await services.invoiceCopyService.adoptCopy(storedDocumentIds[0]);
+
+    expect((await services.contactService.listContacts('')).contacts).toMatchObject([
+      { name: 'Right' },
+    ]);
+  });
+
   it('exchanges the two originals on adoption', async () => {
     const { invoiceCopyService, documentService, invoiceId, copyId } = await importConflict();
     const readText = async (documentId: number) =>
@@ -57,6 +79,23 @@ describe('invoiceCopyService', () => {
     await invoiceCopyService.adoptCopy(copyId);
 
     expect([await readText(invoiceId), await readText(copyId)]).toEqual([copyText, currentText]);
+  });
+
+  it('names as a source only the email that holds the adopted file', async () => {
+    const services = await importConflict();
+    for (const [fileName, options] of Object.entries({
+      'current.eml': CURRENT,
+      'copy.eml': COPY,
+    })) {
+      const attachments = [{ fileName: 'a.xml', content: buildInvoiceBytes(options) }];
+      await importFile(services, fileName, buildEmail({ attachments }));
+    }
+
+    await services.invoiceCopyService.adoptCopy(services.copyId);
+
+    expect(await services.documentService.listContainers(services.invoiceId)).toMatchObject([
+      { fileName: 'copy.eml' },
+    ]);
   });
 
   it('carries the paid amount over to the adopted copy', async () => {

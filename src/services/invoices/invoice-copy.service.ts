@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/database/database';
 
+import { deleteUnusedContacts } from '../contacts/counterparty.repository';
 import {
   requireDocument,
   swapLinks,
@@ -10,7 +11,7 @@ import { ownVatIdSetting } from '../own-id/own-id.repository';
 import { listLedgers } from '../payments/payment.repository';
 import type { ServiceContext } from '../service-context';
 import { listOwnSignatureLayers, saveSignatureLayers } from '../signatures/signature.repository';
-import { findCopy, saveCopy } from './invoice-copy.repository';
+import { findCopy, markCopyReviewed, saveCopy } from './invoice-copy.repository';
 import { requireInvoice } from './invoice.repository';
 import { readStoredBody } from './read-stored-body';
 import { replaceInvoice } from './store-invoice';
@@ -58,10 +59,7 @@ export function createInvoiceCopyService(context: ServiceContext) {
   return {
     getVersions,
 
-    async keepCurrentVersion(copyId: number) {
-      const copy = await findCopy(database, copyId);
-      if (copy) await saveCopy(database, { ...copy, isReviewed: true });
-    },
+    keepCurrentVersion: (copyId: number) => markCopyReviewed(database, copyId),
 
     /** The copy becomes the invoice, and the invoice's previous file becomes the copy. */
     adoptCopy: (copyId: number) =>
@@ -83,6 +81,7 @@ export function createInvoiceCopyService(context: ServiceContext) {
             fileName: invoiceFileName,
             ownVatId: await ownVatIdSetting.read(transaction),
           });
+          await deleteUnusedContacts(transaction, [versions.currentDocument.counterpartyId]);
         });
       }),
   };

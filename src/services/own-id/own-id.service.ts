@@ -1,5 +1,4 @@
 import type { SqlExecutor } from '@/database/database';
-import { isPresent } from '@/lib/arrays';
 import { createTimeSlicer } from '@/lib/scheduling';
 
 import { deleteUnusedContacts } from '../contacts/counterparty.repository';
@@ -29,7 +28,7 @@ async function recomputeDirections(transaction: SqlExecutor, ownVatId: string | 
     await yieldWhenDue();
   }
   // Until the ID is known, the user appears as a supplier of their own invoices.
-  await deleteUnusedContacts(transaction, previousContactIds.filter(isPresent));
+  await deleteUnusedContacts(transaction, previousContactIds);
 }
 
 export type OwnIdService = ReturnType<typeof createOwnIdService>;
