@@ -14,7 +14,7 @@ import { MarkPaidUpToSheet } from './MarkPaidUpToSheet';
 /** Fewer invoices are quick to mark one at a time. */
 export const MIN_OVERDUE_COUNT = 5;
 
-/** Renders nothing unless many of the imported documents are past due. */
+/** Renders nothing unless many of the documents are past due. */
 export function MarkPaidUpToRow({ documentIds }: { documentIds: readonly number[] }) {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MarkResultsPaidRow } from '@/components/bulk/MarkResultsPaidRow';
 import { DocumentListScreen } from '@/components/documents/DocumentListScreen';
 import { SortButton } from '@/components/documents/SortButton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -28,6 +29,7 @@ export function DocumentResultsScreen({ navigation, route }: ScreenProps<'Docume
           action={<SortButton sort={sort} onChange={setChosenSort} />}
         />
       }
+      listHeader={filters.paymentStatuses && <MarkResultsPaidRow filters={filters} />}
       emptyState={
         <EmptyState
           icon="file-tray-outline"
