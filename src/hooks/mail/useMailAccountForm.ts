@@ -66,7 +66,8 @@ export function useMailAccountForm(account: MailAccount | null) {
     form,
     testResult: test.data,
     isTesting: test.isPending,
-    isSaving: save.isPending,
+    // The form stays mounted during the closing transition, when a second press would save a copy.
+    isSaving: save.isPending || save.isSuccess,
     testConnection: submitWith(test.mutate),
     saveAccount: submitWith(save.mutate),
   };

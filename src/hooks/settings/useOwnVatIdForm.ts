@@ -19,7 +19,8 @@ export function useOwnVatIdForm(savedVatId: string | null) {
   return {
     control,
     isDirty,
-    isSaving: saving.isPending,
+    // The form stays mounted during the closing transition, when a second press would go back again.
+    isSaving: saving.isPending || saving.isSuccess,
     fillVatId: (vatId: string) =>
       setValue('vatId', vatId, { shouldDirty: true, shouldValidate: true }),
     saveVatId: () => void handleSubmit(({ vatId }) => saving.mutate(vatId || null))(),
