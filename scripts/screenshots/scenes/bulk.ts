@@ -63,4 +63,12 @@ defineScene('paid-up-to', {}, async ({ app, page, t, capture }) => {
   await row.click();
   await page.getByText(t('bulk.paidUpTo.explanation')).waitFor();
   await capture();
+
+  await page.mouse.click(20, 60);
+  await app.navigate('DocumentResults', {
+    title: t('documents.summary.overdue'),
+    filters: { paymentStatuses: ['overdue'] },
+  });
+  await page.getByTestId('result-line').last().waitFor();
+  await capture('list');
 });

@@ -95,3 +95,40 @@ defineScene('accounts', { isPro: true }, async ({ app, page, t, capture }) => {
   await page.getByText(t('mail.account.delete')).click();
   await capture('delete');
 });
+
+defineScene('states', {}, async ({ app, page, t, capture }) => {
+  await app.navigate('MailAccounts');
+  await page.getByText(t('mail.empty.title')).waitFor();
+  await capture('free');
+
+  await app.runControl('activatePro');
+  await addAccount(app);
+  await page.getByRole('button', { name: t('common.moreActions') }).click();
+  await page.getByRole('button', { name: t('mail.account.edit') }).click();
+  await page.getByText(t('mail.form.passwordKeptHint')).waitFor();
+  await capture('edit');
+
+  await app.navigate('MailAccountForm', { accountId: 'deleted' });
+  await page.getByText(t('mail.account.notFound')).waitFor();
+  await capture('not-found');
+});
+
+defineScene('load', { isPro: true }, async ({ app, page, t, capture }) => {
+  await addAccount(app);
+  await app.evaluate(({ services }) => {
+    services.mailAccountService.countSyncedEmails = () => new Promise(() => undefined);
+  });
+  await app.navigate('MailAccounts');
+  await page.getByText(t('mail.account.lastSync')).waitFor();
+  await capture('pending');
+
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await app.evaluate(({ services }) => {
+    services.mailAccountService.listAccounts = () => Promise.reject(new Error('disk I/O error'));
+  });
+  await app.navigate('MailAccounts');
+  // A write makes the screen's query run again.
+  await addAccount(app, { username: 'second@pec.example' });
+  await page.getByText(t('common.loadFailed.title')).waitFor();
+  await capture('error');
+});

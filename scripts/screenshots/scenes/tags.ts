@@ -34,12 +34,14 @@ defineScene('list', { documents: 'samples', isPro: true }, async ({ app, page, t
   await capture('lapsed');
 });
 
-defineScene('detail', { documents: 'samples', isPro: true }, async ({ app, page, t, capture }) => {
-  const documentId = await app.findDocumentId('Tipografia');
+defineScene('detail', { documents: 'stress', isPro: true }, async ({ app, page, t, capture }) => {
+  const documentId = await app.findDocumentId('Consorzio');
   await app.evaluate(
     async ({ services }, { id, names }) => {
+      const ids = await services.searchService.listDocumentIds({ text: '', filters: {} });
+      const otherIds = ids.filter((otherId) => otherId !== id);
       for (const [index, name] of names.entries()) {
-        await services.tagService.addTag([index % 2 === 0 ? id : id - 1], name);
+        await services.tagService.addTag(index % 2 === 0 ? [id] : otherIds, name);
       }
     },
     { id: documentId, names: TAG_NAMES },

@@ -15,11 +15,13 @@ import { RowContainer } from '../ui/RowContainer';
 import { StatusChip } from '../ui/StatusChip';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
+import { useTextLayout } from '../ui/useTextLayout';
 import { SyncPanel } from './SyncPanel';
 
 export function MailAccountCard({ account }: { account: MailAccount }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const { isNarrow } = useTextLayout();
   const isPro = useIsPro();
   const { name, editAccount, deleteAccount, setAutoImport } = useMailAccountActions(account);
   const { settings, lastSyncAt, isAutoImportEnabled, isPaused } = account;
@@ -38,7 +40,7 @@ export function MailAccountCard({ account }: { account: MailAccount }) {
   return (
     <ListGroup>
       <RowContainer>
-        <IconTile icon={settings.isPec ? 'ribbon-outline' : 'mail-outline'} />
+        {!isNarrow && <IconTile icon={settings.isPec ? 'ribbon-outline' : 'mail-outline'} />}
         <View className="flex-1 gap-0.5">
           <Text variant="subheading" role="heading" numberOfLines={2}>
             {name}

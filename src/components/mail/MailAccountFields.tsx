@@ -83,7 +83,13 @@ export function MailAccountFields({ form, hasStoredPassword }: MailAccountFields
       </ListGroup>
 
       <SectionHeader title={t('mail.form.optionsSection')} />
-      <FormTextField control={control} name="label" label={t('mail.form.label')} maxLength={80} />
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('mail.form.label')}
+        placeholder={t('mail.form.labelPlaceholder')}
+        maxLength={80}
+      />
       <ListGroup>
         <SwitchRow
           title={t('mail.autoImport')}

@@ -51,7 +51,7 @@ export function PaywallFooter({ paywall, onClose }: PaywallFooterProps) {
   return (
     <BottomActionBar>
       {notice && (
-        <ScrollView className="max-h-48" aria-live="polite">
+        <ScrollView className="max-h-72" aria-live="polite">
           <Banner
             tone={NOTICE_TONES[notice]}
             title={t(`pro.notices.${notice}.title`)}

@@ -5,6 +5,7 @@ import type { TagSummary } from '@/services/tags/tag.types';
 
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
+import { useTextLayout } from '../ui/useTextLayout';
 
 interface TagRowProps {
   tag: TagSummary;
@@ -14,11 +15,12 @@ interface TagRowProps {
 
 export function TagRow({ tag, onPress, onActionsPress }: TagRowProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTextLayout();
   return (
     <View className="flex-row items-center pr-2">
       <View className="flex-1">
         <ListRow
-          icon="pricetag-outline"
+          icon={isLargeText ? undefined : 'pricetag-outline'}
           title={tag.name}
           subtitle={t('common.documentCount', { count: tag.documentCount })}
           onPress={onPress}

@@ -26,7 +26,7 @@ export const bulkText = {
     overdueCount_other: '{{formattedCount}} invoices are past due',
     date: 'Paid up to and including',
     explanation:
-      'Applies to this import. Later instalments stay open. Invoices and credit notes without a due date count from their own date.',
+      'Applies to every invoice in this list, including any that you issued. Later instalments stay open. Invoices and credit notes without a due date count from their own date.',
     submit_one: 'Update {{formattedCount}} invoice',
     submit_other: 'Update {{formattedCount}} invoices',
     nothingDue: 'Nothing is due by this date',

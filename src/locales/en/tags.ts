@@ -12,8 +12,7 @@ export const tagsText = {
   removed_one: '“{{name}}” removed from {{formattedCount}} document',
   removed_other: '“{{name}}” removed from {{formattedCount}} documents',
   loadFailed: 'The tags could not be loaded.',
-  tagCount_one: '{{count}} tag',
-  tagCount_other: '{{count}} tags',
+  tagCount: '{{count}} in total',
   resultsOverline: 'Tag',
   actionsFor: 'Actions for {{name}}',
   renameTitle: 'Rename the tag',
@@ -34,6 +33,6 @@ export const tagsText = {
   },
   readOnly: {
     message: 'Your tags stay on your documents. Changing them needs PRO.',
-    action: 'See the plans',
+    action: 'See PRO',
   },
 };

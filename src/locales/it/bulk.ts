@@ -26,9 +26,9 @@ export const bulkText: typeof english = {
     title: 'Segna come pagate fino a una data',
     overdueCount_one: '{{formattedCount}} fattura risulta scaduta',
     overdueCount_other: '{{formattedCount}} fatture risultano scadute',
-    date: 'Pagate fino al giorno (compreso)',
+    date: 'Fino al giorno (incluso)',
     explanation:
-      'Vale per questa importazione. Le rate successive restano aperte. Per fatture e note di credito senza scadenza conta la data del documento.',
+      'Vale per tutte le fatture di questo elenco, anche quelle emesse. Le rate successive restano da saldare. Se manca la scadenza, conta la data del documento.',
     submit_one: 'Aggiorna {{formattedCount}} fattura',
     submit_other: 'Aggiorna {{formattedCount}} fatture',
     nothingDue: 'Nessuna scadenza entro questa data',

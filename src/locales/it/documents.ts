@@ -65,7 +65,7 @@ export const documentsText: typeof english = {
   sort: {
     title: 'Ordina',
     order: 'Ordine',
-    setDefault: 'Usa sempre',
+    setDefault: 'Memorizza',
     defaultSaved: 'I documenti si apriranno in questo ordine',
     fields: {
       date: 'Data',

@@ -7,25 +7,26 @@ export const mailText: typeof english = {
   autoImport: 'Importazione automatica',
   autoImportHint: 'Quando apri l’app e, se il telefono lo consente, in background',
   showDocuments: 'Vedi i documenti',
-  arrived_one: 'È arrivata 1 nuova fattura per posta',
-  arrived_other: 'Sono arrivate {{count}} nuove fatture per posta',
+  arrived_one: 'Hai 1 nuova fattura dalla posta',
+  arrived_other: 'Hai {{count}} nuove fatture dalla posta',
   needsAttention: 'C’è un account di posta da controllare',
   open: 'Apri',
   empty: {
-    title: 'Le fatture arrivano da sole',
+    title: 'Le fatture arrivano da\u00a0sole',
     message:
       'Collega la tua PEC o la tua email. Faldone importa i messaggi con allegati XML, P7M, EML o ZIP e lascia la casella così com’è.',
   },
   locked: {
-    title: 'La posta è inclusa in PRO',
-    message: 'Senza PRO Faldone non si collega alle tue caselle. I documenti importati restano.',
+    title: 'Per la posta serve PRO',
+    message:
+      'Senza abbonamento Faldone non si collega alle tue caselle. I documenti già importati restano.',
     action: 'Scopri PRO',
   },
   summary: {
     overline: 'Importate dalle tue caselle',
     emailCount_one: '1 email',
     emailCount_other: '{{formattedCount}} email',
-    note: 'Il telefono si collega direttamente al tuo server. Nessun messaggio viene modificato o segnato come letto.',
+    note: 'Il telefono si collega direttamente alle caselle, senza modificare i messaggi né segnarli come letti.',
   },
   account: {
     pec: 'PEC',
@@ -38,9 +39,9 @@ export const mailText: typeof english = {
     delete: 'Elimina l’account',
     deleteTitle: 'Vuoi eliminare {{name}}?',
     deleteMessage:
-      'L’account e la sua password vengono rimossi dal telefono. I documenti importati e la casella restano come sono.',
+      'L’account e la sua password saranno rimossi dal telefono. I documenti importati e la casella restano come sono.',
     deleted: 'Account eliminato',
-    notFound: 'Questo account non esiste più',
+    notFound: 'Account non trovato',
   },
   sync: {
     start: 'Sincronizza ora',
@@ -68,13 +69,13 @@ export const mailText: typeof english = {
     addTitle: 'Nuovo account',
     editTitle: 'Modifica account',
     provider: 'Gestore PEC',
-    providerHint: 'Scegli il tuo per compilare il server, oppure scrivi sotto un server IMAP.',
+    providerHint: 'Scegli il tuo, oppure inserisci più sotto i dati del server.',
     providerNotes: {
       aruba:
         'Con la verifica in due passaggi usa la password che Aruba genera per i programmi di posta.',
       legalmail: 'Spesso il nome utente è la User ID di Legalmail, non l’indirizzo.',
     },
-    serverSection: 'Server',
+    serverSection: 'Connessione',
     optionsSection: 'Opzioni',
     username: 'Nome utente',
     usernamePlaceholder: 'Di solito il tuo indirizzo',
@@ -85,6 +86,7 @@ export const mailText: typeof english = {
     port: 'Porta',
     folder: 'Cartella',
     label: 'Nome dell’account (facoltativo)',
+    labelPlaceholder: 'Es. PEC dello studio',
     isPec: 'Casella PEC',
     tls: 'Connessione cifrata (TLS)',
     tlsRequired: 'Sempre attiva per la PEC',
@@ -95,12 +97,12 @@ export const mailText: typeof english = {
         'La password e i messaggi viaggeranno in chiaro: chiunque sia sulla stessa rete potrebbe leggerli.',
       confirm: 'Disattiva',
     },
-    test: 'Prova la connessione',
-    testSucceeded: 'La connessione funziona',
+    test: 'Prova l’accesso',
+    testSucceeded: 'Accesso riuscito',
     messageCount_one: 'Nella cartella c’è 1 messaggio.',
     messageCount_other: 'Nella cartella ci sono {{count}} messaggi.',
     errors: {
-      host: 'Inserisci un nome come imap.example.com.',
+      host: 'Inserisci un indirizzo come imap.example.com.',
       port: 'Da 1 a 65535.',
       username: 'Inserisci il nome utente.',
       password: 'Inserisci la password.',
@@ -118,7 +120,7 @@ export const mailText: typeof english = {
     },
     'password-missing': {
       title: 'Manca la password',
-      message: 'Le password non fanno parte del backup. Inseriscila di nuovo.',
+      message: 'Il backup non contiene la password: inseriscila di nuovo.',
     },
     'folder-not-found': {
       title: 'Cartella non trovata',
@@ -127,7 +129,7 @@ export const mailText: typeof english = {
     'tls-failed': {
       title: 'La connessione non è sicura',
       message:
-        'Non è stato possibile verificare l’identità del server, quindi la password non è stata inviata. Controlla il nome del server e la porta.',
+        'Non è stato possibile verificare l’identità del server, quindi la password non è stata inviata. Controlla il server e la porta.',
     },
     'tls-required': {
       title: 'Il server richiede la cifratura',
@@ -135,7 +137,7 @@ export const mailText: typeof english = {
     },
     unreachable: {
       title: 'Server non raggiungibile',
-      message: 'Controlla il nome del server, la porta e la tua connessione.',
+      message: 'Controlla il server, la porta e la connessione a internet.',
     },
     timeout: {
       title: 'Il server non risponde',
@@ -147,7 +149,7 @@ export const mailText: typeof english = {
     },
     'server-error': {
       title: 'Il server ha segnalato un problema',
-      message: 'Riprova più tardi. Se continua, controlla il nome del server e la porta.',
+      message: 'Riprova più tardi. Se succede ancora, controlla il server e la porta.',
     },
     'storage-failed': {
       title: 'Memoria del telefono non disponibile',
