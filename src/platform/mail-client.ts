@@ -24,7 +24,9 @@ export type MailEvent =
   | { type: 'folder'; uidValidity: number; pendingCount: number }
   | { type: 'message'; uid: number; bytes: Bytes }
   /** A message larger than `MAX_FILE_SIZE`. `bytes` is its beginning, which holds the header. */
-  | { type: 'oversized'; uid: number; bytes: Bytes };
+  | { type: 'oversized'; uid: number; bytes: Bytes }
+  /** The server refuses this message but serves a later one. `bytes` is its header, or empty. */
+  | { type: 'refused'; uid: number; bytes: Bytes };
 
 export type MailErrorCode =
   | 'authentication-failed'

@@ -6,6 +6,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
 import { useServices } from '@/hooks/useServices';
+import type { MailFailure } from '@/services/mail/mail.types';
 
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
@@ -25,6 +26,11 @@ export function MailFailureList({ accountId }: { accountId: string }) {
   const [newestFailure] = failures;
   if (!newestFailure) return null;
 
+  const describeFailure = (reason: MailFailure['reason']) =>
+    reason === 'server-refused'
+      ? t('mail.failures.serverRefused')
+      : describeReason(reason, t, formatters);
+
   return (
     <>
       <SectionHeader
@@ -41,7 +47,7 @@ export function MailFailureList({ accountId }: { accountId: string }) {
             leading={<IconTile icon="alert-circle" tone="danger" />}
             title={subject ?? t('mail.failures.noSubject')}
             titleLineCount={2}
-            subtitle={[fileName, describeReason(reason, t, formatters)].filter(Boolean).join('\n')}
+            subtitle={[fileName, describeFailure(reason)].filter(Boolean).join('\n')}
             hasChevron={documentId !== null}
             onPress={
               documentId === null

@@ -60,6 +60,7 @@ export const mailText = {
   failures: {
     title: 'Not imported ({{count}})',
     dismiss: 'Dismiss',
+    serverRefused: 'The server would not send this message. Look for it in your webmail.',
     noSubject: 'Message without a subject',
   },
   form: {

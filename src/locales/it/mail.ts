@@ -63,6 +63,7 @@ export const mailText: typeof english = {
   failures: {
     title: 'Non importati ({{count}})',
     dismiss: 'Ignora',
+    serverRefused: 'Il server non ha permesso di scaricare il messaggio. Cercalo nella webmail.',
     noSubject: 'Messaggio senza oggetto',
   },
   form: {

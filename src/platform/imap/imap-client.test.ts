@@ -139,9 +139,28 @@ describe('fetchSince', () => {
     await expect(fetchAll(fixture)).rejects.toMatchObject({ code: 'connection-lost' });
   });
 
-  it('rejects instead of skipping a message that the server fails to read', async () => {
+  it('reports a refused message and yields the later ones', async () => {
     const fixture = await startImapFixture({
-      messages: buildMessages(1),
+      messages: buildMessages(1, 2),
+      intercept: replyTo(/^UID FETCH 1 \(BODY/, '$tag NO Message is corrupt'),
+    });
+
+    expect(await fetchAll(fixture)).toEqual(['2 pending in 1', '1: refused', '2: body 2']);
+  });
+
+  it('yields in UID order a message that is refused only once', async () => {
+    const refuseBody = replyTo(/BODY/, '$tag NO Busy');
+    const fixture = await startImapFixture({ messages: buildMessages(1, 2) });
+    const { script, commands } = fixture.server;
+    script.intercept = (request) =>
+      listBodyCommands(commands).length === 1 && !!refuseBody?.(request);
+
+    expect(await fetchAll(fixture)).toEqual(['2 pending in 1', '1: body 1', '2: body 2']);
+  });
+
+  it('rejects instead of skipping while the server refuses every message', async () => {
+    const fixture = await startImapFixture({
+      messages: buildMessages(1, 2),
       intercept: replyTo(/BODY/, '$tag NO Disk error'),
     });
 

@@ -32,19 +32,56 @@ export function createImapClient(connectSocket: ConnectSocket): MailClient {
         const uids = messageCount === 0 ? [] : await searchUids(session, lastUid);
         yield { type: 'folder', uidValidity, pendingCount: uids.length };
 
-        for (let start = 0; start < uids.length; start += SIZE_BATCH_LENGTH) {
-          const batch = uids.slice(start, start + SIZE_BATCH_LENGTH);
-          const oversizedUids = await findOversizedUids(session, batch);
-          for (const uid of batch) {
-            const event = await fetchMessage(session, uid, oversizedUids.has(uid));
-            if (event) yield event;
-          }
-        }
+        yield* fetchMessages(session, uids);
       } finally {
         session.close();
       }
     },
   };
+}
+
+/**
+ * A refusal can be an outage of the whole server, so a refused message is passed over only after
+ * a later one has been served and a second request has failed too.
+ */
+async function* fetchMessages(session: ImapSession, sortedUids: readonly number[]) {
+  const refusals: { uid: number; isOversized: boolean; error: MailError }[] = [];
+  for (let start = 0; start < sortedUids.length; start += SIZE_BATCH_LENGTH) {
+    const batch = sortedUids.slice(start, start + SIZE_BATCH_LENGTH);
+    const oversizedUids = await findOversizedUids(session, batch);
+    for (const uid of batch) {
+      const isOversized = oversizedUids.has(uid);
+      const result = await fetchMessage(session, uid, isOversized).catch(catchRefusal);
+      if (result instanceof MailError) {
+        refusals.push({ uid, isOversized, error: result });
+      } else if (result) {
+        for (const refusal of refusals.splice(0)) {
+          const event = await retryMessage(session, refusal.uid, refusal.isOversized);
+          if (event) yield event;
+        }
+        yield result;
+      }
+    }
+  }
+  if (refusals[0]) throw refusals[0].error;
+}
+
+/** Returns the server's refusal of a command and rethrows every other failure. */
+function catchRefusal(error: unknown): MailError {
+  if (error instanceof MailError && error.code === 'server-error') return error;
+  throw error;
+}
+
+async function retryMessage(
+  session: ImapSession,
+  uid: number,
+  isOversized: boolean,
+): Promise<MailEvent | null> {
+  const result = await fetchMessage(session, uid, isOversized).catch(catchRefusal);
+  if (!(result instanceof MailError)) return result;
+  const header = await fetchLiteral(session, uid, '(BODY.PEEK[HEADER])').catch(catchRefusal);
+  const bytes = header instanceof MailError ? undefined : header;
+  return { type: 'refused', uid, bytes: bytes ?? new Uint8Array() };
 }
 
 /** `EXAMINE` opens the folder read-only, so the server cannot change a flag. */
@@ -87,16 +124,21 @@ async function fetchMessage(
 ): Promise<MailEvent | null> {
   // RFC822.SIZE is an estimate on some servers, so the download itself is bounded too.
   const items = `(BODY.PEEK[]<0.${isOversized ? MAIL_HEADER_SIZE : MAX_FILE_SIZE + 1}>)`;
-  const responses = await session.runCommand('UID FETCH', [String(uid), items]);
-  const [bytes] = responses
-    .filter((response) => findNumber([response], FETCH_UID) === uid)
-    .flatMap(({ literals }) => literals);
+  const bytes = await fetchLiteral(session, uid, items);
   if (!bytes) return null;
   return {
     type: isOversized || bytes.length > MAX_FILE_SIZE ? 'oversized' : 'message',
     uid,
     bytes,
   };
+}
+
+async function fetchLiteral(session: ImapSession, uid: number, items: string) {
+  const responses = await session.runCommand('UID FETCH', [String(uid), items]);
+  const [bytes] = responses
+    .filter((response) => findNumber([response], FETCH_UID) === uid)
+    .flatMap(({ literals }) => literals);
+  return bytes;
 }
 
 function findNumber(responses: readonly ImapResponse[], pattern: RegExp): number | null {

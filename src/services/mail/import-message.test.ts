@@ -4,6 +4,7 @@ import { buildEmail, buildPec } from '../../../dev/builders/email';
 import { buildInvoiceBytes } from '../../../dev/builders/invoice';
 import { buildPdf } from '../../../dev/builders/pdf';
 import { buildZip } from '../../../dev/builders/zip';
+import { replyTo, startImapFixture } from '../../../test/support/imap';
 import {
   buildInvoicePec,
   buildTruncatedInvoicePec,
@@ -83,6 +84,26 @@ describe('a synced message', () => {
     expect(services.failures).toMatchObject([
       { subject: 'Archivio 2026', fileName: null, reason: 'file-too-large' },
     ]);
+    expect(await listInvoiceNumbers(services)).toEqual(['2']);
+  });
+
+  it('does not block later messages when the server refuses it', async () => {
+    const { client, account } = await startImapFixture({
+      messages: [1, 2].map((uid) => ({ uid, bytes: buildInvoicePec(String(uid)) })),
+      intercept: replyTo(/^UID FETCH 1 \(BODY/, '$tag NO Message is corrupt'),
+    });
+    const services = await createMailServices(
+      {},
+      {
+        ...client,
+        fetchSince: (_, cursor) => client.fetchSince(account, cursor),
+      },
+    );
+
+    await services.syncNow();
+
+    const failures = await services.mailAccountService.listFailures(services.accountId);
+    expect(failures).toMatchObject([{ reason: 'server-refused' }]);
     expect(await listInvoiceNumbers(services)).toEqual(['2']);
   });
 

@@ -17,6 +17,16 @@ export async function importMessage(
   accountId: string,
   event: MessageEvent,
 ) {
+  if (event.type === 'refused') {
+    const subject = await readSubject(event.bytes);
+    const failure: MailFailure = {
+      subject,
+      fileName: null,
+      reason: 'server-refused',
+      documentId: null,
+    };
+    return { isNewEmail: false, newInvoiceCount: 0, failures: [failure] };
+  }
   const result = await runImport(importService, accountId, event);
   const results = flattenResult(result);
   if (results.some(({ reason }) => reason === 'storage-failed')) {

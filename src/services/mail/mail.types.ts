@@ -30,7 +30,7 @@ export interface MailFailure {
   subject: string | null;
   /** Null when the whole message failed. */
   fileName: string | null;
-  reason: ImportReason;
+  reason: ImportReason | 'server-refused';
   /** The stored email that holds the attachment. */
   documentId: number | null;
 }
