@@ -32,3 +32,8 @@ export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
 export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return differenceInCalendarDays(toLocalDate(to), toLocalDate(from));
 }
+
+/** `15/12/2026`, for text that other software or a supplier reads, whatever the app's language. */
+export function toItalianDate(date: IsoDate): string {
+  return date.split('-').reverse().join('/');
+}

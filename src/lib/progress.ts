@@ -3,8 +3,10 @@ export interface Progress {
   totalCount: number;
 }
 
+export type ProgressListener = (progress: Progress) => void;
+
 /** For work that is long enough to show and to stop. */
 export interface ProgressOptions {
   signal?: AbortSignal;
-  onProgress?: (progress: Progress) => void;
+  onProgress?: ProgressListener;
 }

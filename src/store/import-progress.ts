@@ -2,13 +2,7 @@ import { flattenResult } from '@/services/import/import-results';
 import type { ImportEvent, ImportResult } from '@/services/import/import.types';
 
 /** Every counted file is in exactly one category besides `warning`, which overlaps the first two. */
-export const IMPORT_CATEGORIES = [
-  'imported',
-  'duplicate',
-  'problem',
-  'warning',
-  'stopped',
-] as const;
+const IMPORT_CATEGORIES = ['imported', 'duplicate', 'problem', 'warning', 'stopped'] as const;
 export type ImportCategory = (typeof IMPORT_CATEGORIES)[number];
 export type ImportCounts = Record<ImportCategory, number>;
 

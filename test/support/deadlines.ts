@@ -4,7 +4,7 @@ import type { DeadlineInput } from '@/services/deadlines/deadline.types';
 import type { InvoiceOptions } from '../../dev/builders/invoice-options';
 import { importInvoice } from './test-services';
 
-export const buildDeadlineInput = (values: Partial<DeadlineInput> = {}): DeadlineInput => ({
+const buildDeadlineInput = (values: Partial<DeadlineInput> = {}): DeadlineInput => ({
   title: 'Studio insurance',
   date: '2027-01-15',
   amountCents: null,

@@ -1,8 +1,13 @@
 import type { Services } from '@/services/create-services';
-import type { DocumentPage, DocumentQuery, PageCursor } from '@/services/search/search.types';
+import {
+  NEWEST_FIRST,
+  type DocumentPage,
+  type DocumentQuery,
+  type PageCursor,
+} from '@/services/search/search.types';
 
 export function buildQuery(query: Partial<DocumentQuery> = {}): DocumentQuery {
-  return { text: '', filters: {}, sort: { field: 'date', order: 'descending' }, ...query };
+  return { text: '', filters: {}, sort: NEWEST_FIRST, ...query };
 }
 
 export async function listAllPages({ searchService }: Services, query: DocumentQuery) {

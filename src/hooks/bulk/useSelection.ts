@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { BackHandler } from 'react-native';
 
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { DocumentQuery } from '@/services/search/search.types';
 import { clearSelection, toggleDocument, useSelectionStore } from '@/store/selection.store';
 
 import { useIsPro } from '../pro/useProGate';
+import { useBackPress } from '../useBackPress';
 import { usePlatform } from '../useServices';
 
 /** Multi-select for the screen that lists the results of `query`. */
@@ -22,14 +22,7 @@ export function useSelection({ text, filters }: DocumentQuery) {
   const resultsKey = JSON.stringify([text, filters]);
   useEffect(() => (isFocused ? clearSelection : undefined), [isFocused, isPro, resultsKey]);
 
-  useEffect(() => {
-    if (!isSelecting) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      clearSelection();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isSelecting]);
+  useBackPress(isSelecting, clearSelection);
 
   const toggleSelection = useCallback(
     (documentId: number) => {

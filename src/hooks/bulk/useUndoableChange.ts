@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/useToast';
-import type { ProgressListener, UndoableChange } from '@/services/bulk/bulk.types';
+import type { ProgressListener } from '@/lib/progress';
+import type { UndoableChange } from '@/services/bulk/bulk.types';
 import { ProRequiredError } from '@/services/pro/entitlement.service';
 
 import { useFormatters } from '../useFormatters';
@@ -27,7 +28,8 @@ export function useUndoableChange(onSuccess?: () => void) {
   );
 
   const { mutate, isPending } = useMutation({
-    mutationFn: ({ apply }: ChangeRequest) => apply(setProgress),
+    mutationFn: ({ apply }: ChangeRequest) =>
+      apply(({ completedCount, totalCount }) => setProgress(completedCount / totalCount)),
     onMutate: () => setProgress(0),
     onSuccess(change, { describeResult }) {
       const count = change.changedCount;

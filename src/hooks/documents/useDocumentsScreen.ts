@@ -1,10 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { changeDocumentQuery, useDocumentQueryStore } from '@/store/document-query.store';
 
+import { useBackPress } from '../useBackPress';
 import { usePreference, useServices } from '../useServices';
 
 export function useDocumentsScreen() {
@@ -31,16 +32,7 @@ export function useDocumentsScreen() {
     changeDocumentQuery({ text: '' });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSearching) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        closeSearch();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSearching, closeSearch]),
-  );
+  useBackPress(useIsFocused() && isSearching, closeSearch);
 
   return {
     query,

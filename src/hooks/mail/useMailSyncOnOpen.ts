@@ -21,7 +21,7 @@ export function useMailSyncOnOpen(): void {
   const hasAutomaticAccount = useMailAccounts().data?.some(isSyncedAutomatically);
 
   /** True once a launch for a paused account, which a background run may have paused unseen. */
-  async function takePauseNotice(): Promise<boolean> {
+  async function consumePauseNotice(): Promise<boolean> {
     if (!(await entitlementService.isPro())) return false;
     const accounts = await mailAccountService.listAccounts();
     const hasPausedAccount = accounts.some(
@@ -36,7 +36,7 @@ export function useMailSyncOnOpen(): void {
     const runs = await mailSyncService.syncAutomatically();
     const count = runs.reduce((sum, run) => sum + run.newInvoiceCount, 0);
     const hasFailures = runs.some(({ failureCount }) => failureCount > 0);
-    if (hasFailures || (await takePauseNotice())) {
+    if (hasFailures || (await consumePauseNotice())) {
       const onPress = () => navigation.navigate('MailAccounts');
       showToast(t('mail.needsAttention'), { label: t('mail.open'), onPress });
     } else if (count > 0) {

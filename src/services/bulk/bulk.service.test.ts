@@ -74,7 +74,10 @@ describe('setPaymentStatus', () => {
 
     await bulkService.setPaymentStatus(spreadOverChunks(ids), 'paid', onProgress);
 
-    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+    expect(onProgress.mock.calls).toEqual([
+      [{ completedCount: 1, totalCount: 2 }],
+      [{ completedCount: 2, totalCount: 2 }],
+    ]);
   });
 
   it('changes nothing when a later chunk fails', async () => {

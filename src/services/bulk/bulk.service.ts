@@ -1,5 +1,6 @@
 import { splitIntoChunks } from '@/lib/arrays';
 import type { IsoDate } from '@/lib/dates';
+import type { ProgressListener } from '@/lib/progress';
 import { createTimeSlicer } from '@/lib/scheduling';
 
 import type { DocumentService } from '../documents/document.service';
@@ -10,15 +11,13 @@ import type { EntitlementService } from '../pro/entitlement.service';
 import type { ServiceContext } from '../service-context';
 import { withPaidUpTo } from './bulk-rules';
 import { listIdsDueBy, listOverdueIds } from './bulk.repository';
-import type { ProgressListener, UndoableChange } from './bulk.types';
+import type { UndoableChange } from './bulk.types';
 
 /** Few enough ledgers to compute between two frames. */
 export const LEDGER_CHUNK_SIZE = 200;
 
 /** Returns its argument to leave that ledger alone. */
 type LedgerChange = (ledger: InvoiceLedger) => InvoiceLedger;
-
-export type BulkService = ReturnType<typeof createBulkService>;
 
 export function createBulkService({
   database,
@@ -44,7 +43,7 @@ export function createBulkService({
           changedLedgers.push(changedLedger);
         }
         await saveLedgers(transaction, changedLedgers);
-        onProgress?.((chunkIndex + 1) / chunks.length);
+        onProgress?.({ completedCount: chunkIndex + 1, totalCount: chunks.length });
         await yieldWhenDue();
       }
       return previousLedgers;

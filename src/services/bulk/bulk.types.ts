@@ -4,6 +4,3 @@ export interface UndoableChange {
   changedCount: number;
   undo(): Promise<void>;
 }
-
-/** `fraction` runs from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;

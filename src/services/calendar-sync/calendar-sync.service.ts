@@ -17,8 +17,6 @@ import { syncRecords } from './sync-records';
 
 const BATCH_SIZE = 25;
 
-export type CalendarSyncService = ReturnType<typeof createCalendarSyncService>;
-
 export function createCalendarSyncService(
   context: ServiceContext & { entitlementService: EntitlementService },
 ) {

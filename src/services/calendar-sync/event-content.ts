@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '@/lib/format';
+import { joinTexts } from '@/lib/text';
 import type { AllDayEvent } from '@/platform/device-calendar';
 
 import type { Deadline } from '../deadlines/deadline.types';
-import { joinTexts } from '../invoices/view-text';
 
 /** The last line of an event's notes. It identifies an event whose id was never stored. */
 const getEventMarker = (deadlineId: number) => `Faldone #${deadlineId}`;

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/database/database';
 import { CodedError } from '@/lib/errors';
 
-import { parseSearchWords } from '../search/search-words';
+import { parsePlainWords } from '../search/search-words';
 import type { ServiceContext } from '../service-context';
 import {
   deleteContactRow,
@@ -39,8 +39,6 @@ async function assertIdIsFree(
   }
 }
 
-export type ContactService = ReturnType<typeof createContactService>;
-
 export function createContactService({ database, platform }: ServiceContext) {
   async function requirePermission() {
     const status = await platform.contacts.requestPermission();
@@ -50,7 +48,7 @@ export function createContactService({ database, platform }: ServiceContext) {
 
   return {
     async listContacts(text: string, cursor: ContactCursor | null = null): Promise<ContactPage> {
-      const words = parseSearchWords(text).map((word) => word.text);
+      const words = parsePlainWords(text);
       const rows = await listContactsAfter(database, words, cursor, PAGE_SIZE);
       const balances = await listBalances(
         database,

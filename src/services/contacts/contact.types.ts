@@ -1,5 +1,7 @@
 import type { IsoDate } from '@/lib/dates';
 
+import type { InvoiceDirection } from '../invoices/invoice.types';
+
 /** The fields that the user can type. */
 export interface ContactInput {
   name: string;
@@ -18,7 +20,7 @@ export interface Contact extends ContactInput {
 /** A contact's invoices of one direction and currency. Credits are subtracted. */
 export interface ContactBalance {
   contactId: number;
-  direction: 'received' | 'issued';
+  direction: InvoiceDirection;
   currency: string;
   documentCount: number;
   openCents: number;

@@ -8,8 +8,6 @@ const MAX_TITLE_LENGTH = 120;
 /** The largest amount that FatturaPA can state. It keeps a month's sum a safe integer. */
 const MAX_AMOUNT_CENTS = 9_999_999_999_999;
 
-export type DeadlineFormValues = z.input<ReturnType<typeof createDeadlineSchema>>;
-
 /** Turns the form's values into a `DeadlineInput`. */
 export function createDeadlineSchema(t: TFunction, { isInstalment }: { isInstalment: boolean }) {
   function getAmountError(cents: number | null): string | null {

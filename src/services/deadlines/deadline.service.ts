@@ -21,8 +21,6 @@ import {
 } from './deadline.repository';
 import type { CalendarMonth, Deadline, DeadlineInput, DeadlinePage } from './deadline.types';
 
-export type DeadlineService = ReturnType<typeof createDeadlineService>;
-
 type TransactionWork = (transaction: SqlExecutor) => Promise<void>;
 
 async function requireDeadline(executor: SqlExecutor, deadlineId: number): Promise<Deadline> {

@@ -13,8 +13,6 @@ import type { ReminderGroup } from './deadline.types';
 import { getReminderTime, toReminderDayCount } from './reminder-rules';
 import { defaultReminderSetting, listReminderGroups } from './reminder.repository';
 
-export type ReminderService = ReturnType<typeof createReminderService>;
-
 /** The text reaches the lock screen, so it has no name or amount. */
 function buildReminder(group: ReminderGroup, triggerAt: Date, t: TFunction): Reminder {
   const days = toReminderDayCount(group.reminderMinutes);

@@ -19,8 +19,6 @@ import { buildSummaryHtml } from './pdf/summary-html';
 import { createTemplateContext } from './template-context';
 import type { ZipWriter } from './zip-writer';
 
-export type AccountantExportService = ReturnType<typeof createAccountantExportService>;
-
 type Dependencies = ServiceContext & {
   entitlementService: EntitlementService;
   exportService: ExportService;

@@ -9,7 +9,7 @@ import {
   importInvoice,
   TEST_NOW,
 } from '../../../test/support/test-services';
-import { RETENTION_MS } from './outbox';
+import { RETENTION_MS } from './file-exporter';
 
 async function createServicesWithInvoice() {
   const services = await createTestServices();

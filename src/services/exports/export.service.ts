@@ -5,7 +5,7 @@ import type { StoredDocument } from '../documents/document.types';
 import { getMimeTypeOfName, PDF_MIME_TYPE } from '../import/mime-types';
 import type { EntitlementService } from '../pro/entitlement.service';
 import { hasPdfCopy } from './export-rules';
-import { createOutbox } from './outbox';
+import { createFileExporter } from './file-exporter';
 import { createPdfRenderer, type RendererDependencies } from './pdf/pdf-renderer';
 import { createTemplateContext } from './template-context';
 
@@ -15,7 +15,7 @@ type Dependencies = RendererDependencies & { entitlementService: EntitlementServ
 
 export function createExportService(dependencies: Dependencies) {
   const { database, documentService, entitlementService, invoiceService, platform } = dependencies;
-  const outbox = createOutbox(platform);
+  const fileExporter = createFileExporter(platform);
   const renderer = createPdfRenderer(dependencies);
 
   async function renderPdfCopy(documentId: number) {
@@ -35,38 +35,42 @@ export function createExportService(dependencies: Dependencies) {
     if (!firstDocument) return false;
     if (documents.length === 1) {
       const file = await readPdf(firstDocument);
-      return !signal?.aborted && outbox.shareFile(file);
+      return !signal?.aborted && fileExporter.shareFile(file);
     }
     const { t, today } = createTemplateContext(dependencies);
-    return outbox.shareZip(`${t('exports.bulkFileName', { date: today })}.zip`, async (zip) => {
-      for (const [index, document] of documents.entries()) {
-        if (signal?.aborted) return false;
-        const { fileName, bytes } = await readPdf(document);
-        await zip.addEntry([fileName], bytes);
-        onProgress?.({ completedCount: index + 1, totalCount: documents.length });
-      }
-      return !signal?.aborted;
-    });
+    return fileExporter.shareZip(
+      `${t('exports.bulkFileName', { date: today })}.zip`,
+      async (zip) => {
+        for (const [index, document] of documents.entries()) {
+          if (signal?.aborted) return false;
+          const { fileName, bytes } = await readPdf(document);
+          await zip.addEntry([fileName], bytes);
+          onProgress?.({ completedCount: index + 1, totalCount: documents.length });
+        }
+        return !signal?.aborted;
+      },
+    );
   }
 
   return {
     printHtml: renderer.printHtml,
-    shareZip: outbox.shareZip,
-    removeExpiredFiles: outbox.removeExpiredFiles,
+    shareZip: fileExporter.shareZip,
+    removeExpiredFiles: fileExporter.removeExpiredFiles,
 
     /** Opens the system print preview on the PDF copy of an invoice or an email. */
-    previewPdf: async (documentId: number) => outbox.previewPdf(await renderPdfCopy(documentId)),
+    previewPdf: async (documentId: number) =>
+      fileExporter.previewPdf(await renderPdfCopy(documentId)),
 
-    sharePdf: async (documentId: number) => outbox.shareFile(await renderPdfCopy(documentId)),
+    sharePdf: async (documentId: number) => fileExporter.shareFile(await renderPdfCopy(documentId)),
 
     async shareSignatureReport(documentId: number) {
       const document = await requireDocument(database, documentId);
-      return outbox.shareFile(await renderer.renderSignatureReport(document));
+      return fileExporter.shareFile(await renderer.renderSignatureReport(document));
     },
 
     /** Shares the file byte for byte. The P7M of a signed document is its `envelopeId`. */
     shareOriginal: async (documentId: number) =>
-      outbox.shareFile(await documentService.readOriginal(documentId)),
+      fileExporter.shareFile(await documentService.readOriginal(documentId)),
 
     /**
      * Opens a stored document, or one of an invoice's embedded attachments, in the system viewer.
@@ -74,10 +78,13 @@ export function createExportService(dependencies: Dependencies) {
      */
     async viewFile(documentId: number, attachmentIndex?: number) {
       if (attachmentIndex === undefined) {
-        return outbox.viewFile(await documentService.readOriginal(documentId));
+        return fileExporter.viewFile(await documentService.readOriginal(documentId));
       }
       const attachment = await invoiceService.readAttachment(documentId, attachmentIndex);
-      return outbox.viewFile({ ...attachment, mimeType: getMimeTypeOfName(attachment.fileName) });
+      return fileExporter.viewFile({
+        ...attachment,
+        mimeType: getMimeTypeOfName(attachment.fileName),
+      });
     },
 
     /**

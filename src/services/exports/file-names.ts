@@ -1,3 +1,5 @@
+import { truncateToBytes } from '@/lib/text';
+
 /** File systems allow 255 bytes; this also leaves room inside Windows' 260-character paths. */
 const MAX_STEM_BYTES = 120;
 const FALLBACK_STEM = 'file';
@@ -13,20 +15,6 @@ const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d) *(\.|$)/i;
 function splitFileName(fileName: string) {
   const extensionIndex = fileName.search(EXTENSION);
   return { stem: fileName.slice(0, extensionIndex), extension: fileName.slice(extensionIndex) };
-}
-
-/** Cuts between code points, so that the UTF-8 form has at most `maxByteCount` bytes. */
-export function truncateToBytes(text: string, maxByteCount: number): string {
-  const encoder = new TextEncoder();
-  if (encoder.encode(text).length <= maxByteCount) return text;
-  let truncatedText = '';
-  let byteCount = 0;
-  for (const character of text) {
-    byteCount += encoder.encode(character).length;
-    if (byteCount > maxByteCount) break;
-    truncatedText += character;
-  }
-  return truncatedText;
 }
 
 /** Returns one path segment that is valid on iOS, Android, Windows and macOS. */

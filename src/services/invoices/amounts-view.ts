@@ -1,3 +1,4 @@
+import { joinTexts } from '@/lib/text';
 import { getCodeLabel } from '@/locales/code-labels';
 import type { invoiceText } from '@/locales/en/invoice';
 import type {
@@ -9,7 +10,7 @@ import type {
 
 import { toSignedCents } from '../payments/payment-rules';
 import type { InvoiceContent } from './invoice.types';
-import { joinTexts, type ViewContext } from './view-text';
+import type { ViewContext } from './view-context';
 
 type TotalKey = keyof typeof invoiceText.totals;
 

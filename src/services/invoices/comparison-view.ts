@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '@/lib/format';
+import { joinTexts } from '@/lib/text';
 import { getCodeLabel, type CodeList } from '@/locales/code-labels';
 import type {
   DocumentReference,
@@ -9,7 +10,7 @@ import type {
 } from '@/parsers/fatturapa/fatturapa.types';
 
 import { findDifferences, type Difference, type FieldValue } from './find-differences';
-import { joinTexts, type ViewContext } from './view-text';
+import type { ViewContext } from './view-context';
 
 type NestedKeys<Value> = Value extends readonly (infer Item)[]
   ? NestedKeys<Item>

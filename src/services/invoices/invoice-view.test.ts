@@ -1,11 +1,11 @@
 import { createFormatters } from '@/lib/format';
+import { joinTexts } from '@/lib/text';
 import { getTranslator } from '@/locales/i18n';
 
 import type { InvoiceOptions } from '../../../dev/builders/invoice';
 import { parseBuiltInvoice } from '../../../test/parse-invoice';
 import { importInvoiceDetail } from '../../../test/support/invoice-detail';
 import { buildInvoiceView, buildLineView } from './invoice-view';
-import { joinTexts } from './view-text';
 import { buildIbanWarningView } from './warning-view';
 
 const t = getTranslator('en');

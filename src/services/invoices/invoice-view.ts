@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '@/lib/format';
+import { joinTexts, listPresentTexts } from '@/lib/text';
 import { getCodeLabel } from '@/locales/code-labels';
 import type { DocumentReference, InvoiceLine, Party } from '@/parsers/fatturapa/fatturapa.types';
 
 import { buildAdjustmentRow, buildTotals, buildVatSummary, describeVat } from './amounts-view';
 import type { InvoiceDetail } from './invoice.types';
 import { buildPaymentView } from './payment-view';
-import { joinTexts, listPresentTexts, type ViewContext } from './view-text';
+import type { ViewContext } from './view-context';
 import { buildIbanWarningView, listContentWarnings } from './warning-view';
 
 const ORDINARY_TAX_REGIME = 'RF01';

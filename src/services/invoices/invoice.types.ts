@@ -5,6 +5,9 @@ import type { IbanWarning } from '../payments/iban-rules';
 import type { InvoiceLedger } from '../payments/payment.types';
 import type { SdiHistoryEntry } from '../sdi/sdi.repository';
 
+export const INVOICE_DIRECTIONS = ['issued', 'received'] as const;
+export type InvoiceDirection = (typeof INVOICE_DIRECTIONS)[number];
+
 /** Lines are read separately, so that a long invoice opens as fast as a short one. */
 export type InvoiceContent = Omit<ParsedInvoice, 'lines'>;
 

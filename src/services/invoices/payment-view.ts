@@ -1,8 +1,9 @@
 import { removeDuplicates } from '@/lib/arrays';
+import { joinTexts, listPresentTexts } from '@/lib/text';
 import { getCodeLabel } from '@/locales/code-labels';
 import type { PaymentTerm } from '@/parsers/fatturapa/fatturapa.types';
 
-import { joinTexts, listPresentTexts, type ViewContext } from './view-text';
+import type { ViewContext } from './view-context';
 
 export interface BankAccountView {
   /** Without spaces, as it is copied. */
@@ -12,7 +13,7 @@ export interface BankAccountView {
   details: string[];
 }
 
-function listAccounts(payments: readonly PaymentTerm[], { t, formatters }: ViewContext) {
+function listBankAccounts(payments: readonly PaymentTerm[], { t, formatters }: ViewContext) {
   const accounts = payments
     .map(({ iban, bankName, bic, beneficiary }): BankAccountView => ({
       iban,
@@ -42,7 +43,7 @@ export function buildPaymentView(payments: readonly PaymentTerm[], context: View
   }));
   return {
     methods: listPresentTexts(removeDuplicates(terms.map(({ method }) => method))),
-    accounts: listAccounts(payments, context),
+    accounts: listBankAccounts(payments, context),
     terms,
   };
 }

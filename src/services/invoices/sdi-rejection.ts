@@ -1,7 +1,7 @@
+import { joinTexts } from '@/lib/text';
 import type { SdiMessage, SdiMessageType } from '@/parsers/sdi/sdi.types';
 
 import type { SdiHistoryEntry } from '../sdi/sdi.repository';
-import { joinTexts } from './view-text';
 
 /** Each means that the SdI accepted a transmission of the invoice. */
 const ACCEPTED_TYPES: readonly SdiMessageType[] = [

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { IbanWarning } from '../payments/iban-rules';
 import type { InvoiceDetail, InvoiceWarning } from './invoice.types';
-import type { ViewContext } from './view-text';
+import type { ViewContext } from './view-context';
 
 const IBAN_SUFFIX_LENGTH = 4;
 

@@ -27,7 +27,7 @@ export async function importMessage(
     };
     return { isNewEmail: false, newInvoiceCount: 0, failures: [failure] };
   }
-  const result = await runImport(importService, accountId, event);
+  const result = await importEventBytes(importService, accountId, event);
   const results = flattenResult(result);
   if (results.some(({ reason }) => reason === 'storage-failed')) {
     throw new LocalMailError('storage-failed', `message with uid ${event.uid} was not stored`);
@@ -35,11 +35,11 @@ export async function importMessage(
   return {
     isNewEmail: result.storedDocumentIds.length > 0,
     newInvoiceCount: results.flatMap(listNewInvoiceIds).length,
-    failures: await listFailures(result, event.bytes),
+    failures: await describeFailures(result, event.bytes),
   };
 }
 
-async function runImport(
+async function importEventBytes(
   importService: ImportService,
   accountId: string,
   { type, uid, bytes }: MessageEvent,
@@ -55,7 +55,7 @@ function listNewInvoiceIds({ format, documentIds, storedDocumentIds }: ImportRes
   return format === 'invoice' ? documentIds.filter((id) => storedDocumentIds.includes(id)) : [];
 }
 
-async function listFailures(message: ImportResult, bytes: Bytes): Promise<MailFailure[]> {
+async function describeFailures(message: ImportResult, bytes: Bytes): Promise<MailFailure[]> {
   // A failed container repeats the reason of its entries.
   const failedResults = flattenResult(message).filter(
     ({ status, entries }) => status === 'failed' && entries.length === 0,

@@ -15,8 +15,6 @@ import { prepareLogin } from './prepare-login';
 const ACCOUNT_ID_SIZE = 16;
 const FAILURE_PAGE_LENGTH = 10;
 
-export type MailAccountService = ReturnType<typeof createMailAccountService>;
-
 async function validateValues(
   executor: SqlExecutor,
   accountId: string | null,

@@ -12,8 +12,6 @@ import {
   type SyncContext,
 } from './sync-account';
 
-export type MailSyncService = ReturnType<typeof createMailSyncService>;
-
 export function createMailSyncService(
   context: SyncContext & { entitlementService: EntitlementService },
 ) {

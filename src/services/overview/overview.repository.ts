@@ -1,11 +1,11 @@
 import type { SqlExecutor } from '@/database/database';
 import type { DateRange } from '@/lib/dates';
 
-import type { CounterpartyTotal, InvoiceDirection, MonthFigures } from './overview.types';
+import { INVOICE_SUM_COLUMNS, INVOICES_IN_RANGE } from '../invoices/invoice-sums';
+import type { InvoiceDirection } from '../invoices/invoice.types';
+import type { CounterpartyTotal, MonthFigures } from './overview.types';
 
-const INVOICES_IN_RANGE = `
-  FROM documents CROSS JOIN invoices ON document_id = id
-  WHERE is_listed AND documents.date BETWEEN ? AND ? AND balance <> 'self-invoice'`;
+const TRADE_INVOICES_IN_RANGE = `${INVOICES_IN_RANGE} AND balance <> 'self-invoice'`;
 
 export function listMonthFigures(
   executor: SqlExecutor,
@@ -14,10 +14,8 @@ export function listMonthFigures(
 ) {
   return executor.getAll<MonthFigures>(
     `SELECT substr(documents.date, 1, 8) || '01' AS month, direction, currency,
-       count(*) AS invoiceCount, total(taxable_cents) AS taxableCents, total(vat_cents) AS vatCents,
-       total(withholding_cents) AS withholdingCents, total(total_cents) AS totalCents,
-       total(open_cents) AS openCents
-     ${INVOICES_IN_RANGE} ${contactId === undefined ? '' : 'AND counterparty_id = ?'}
+       ${INVOICE_SUM_COLUMNS}, total(open_cents) AS openCents
+     ${TRADE_INVOICES_IN_RANGE} ${contactId === undefined ? '' : 'AND counterparty_id = ?'}
      GROUP BY month, direction, currency`,
     contactId === undefined ? [from, to] : [from, to, contactId],
   );
@@ -35,7 +33,7 @@ export function listLargestCounterparties(
   return executor.getAll<CounterpartyTotal>(
     `SELECT contactId, name, invoiceCount, totalCents FROM (
        SELECT counterparty_id AS contactId, count(*) AS invoiceCount, total(total_cents) AS totalCents
-       ${INVOICES_IN_RANGE} AND direction = ? AND currency = ? GROUP BY counterparty_id)
+       ${TRADE_INVOICES_IN_RANGE} AND direction = ? AND currency = ? GROUP BY counterparty_id)
      JOIN contacts ON id = contactId ORDER BY totalCents DESC, sort_name LIMIT ?`,
     [range.from, range.to, direction, currency, limit],
   );

@@ -3,15 +3,10 @@ import type { IsoDate } from '@/lib/dates';
 import { DEFAULT_CURRENCY, sumCents } from '@/lib/money';
 import { getPeriod, getPeriodRange, shiftPeriod, type Period } from '@/lib/periods';
 
+import { INVOICE_DIRECTIONS, type InvoiceDirection } from '../invoices/invoice.types';
 import type { ServiceContext } from '../service-context';
 import { listLargestCounterparties, listMonthFigures } from './overview.repository';
-import {
-  INVOICE_DIRECTIONS,
-  type InvoiceDirection,
-  type InvoiceFigures,
-  type MonthFigures,
-  type Overview,
-} from './overview.types';
+import type { InvoiceFigures, MonthFigures, Overview } from './overview.types';
 
 const CHART_MONTH_COUNT = 12;
 const LARGEST_COUNTERPARTY_COUNT = 5;
@@ -51,8 +46,6 @@ function groupByMonth(rows: readonly MonthFigures[], firstMonth: IsoDate): Overv
     };
   });
 }
-
-export type OverviewService = ReturnType<typeof createOverviewService>;
 
 export function createOverviewService({ database }: ServiceContext) {
   return {

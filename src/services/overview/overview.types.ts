@@ -1,15 +1,12 @@
 import type { IsoDate } from '@/lib/dates';
 
-export const INVOICE_DIRECTIONS = ['issued', 'received'] as const;
-export type InvoiceDirection = (typeof INVOICE_DIRECTIONS)[number];
+import type { InvoiceSums } from '../invoices/invoice-sums';
+import type { InvoiceDirection } from '../invoices/invoice.types';
 
-/** Credits are subtracted and self-invoices are left out. */
-export interface InvoiceFigures {
-  invoiceCount: number;
-  taxableCents: number;
-  vatCents: number;
-  withholdingCents: number;
-  totalCents: number;
+export { INVOICE_DIRECTIONS, type InvoiceDirection } from '../invoices/invoice.types';
+
+/** Self-invoices are left out. */
+export interface InvoiceFigures extends InvoiceSums {
   openCents: number;
 }
 

@@ -31,8 +31,6 @@ async function recomputeDirections(transaction: SqlExecutor, ownVatId: string | 
   await deleteUnusedContacts(transaction, previousContactIds);
 }
 
-export type OwnIdService = ReturnType<typeof createOwnIdService>;
-
 export function createOwnIdService({ database }: ServiceContext) {
   return {
     getOwnVatId: () => ownVatIdSetting.read(database),

@@ -1,6 +1,7 @@
 import { isSEPACountry, isValidBIC, isValidIBAN } from 'ibantools';
 
 import { DEFAULT_CURRENCY, toDecimalString } from '@/lib/money';
+import { truncateToBytes } from '@/lib/text';
 
 import type { TransferDetails } from './transfer';
 
@@ -12,13 +13,6 @@ const UTF_8_CHARACTER_SET = '1';
 
 /** A line break in a value would shift the IBAN and the amount to lines of the file's choosing. */
 const toSingleLine = (text: string) => text.replace(/[\s\u0085]+/g, ' ').trim();
-
-function truncateToBytes(text: string, maxByteCount: number): string {
-  const encoder = new TextEncoder();
-  const characters = Array.from(text);
-  while (encoder.encode(characters.join('')).length > maxByteCount) characters.pop();
-  return characters.join('');
-}
 
 /** Returns the text of the transfer's SEPA QR code, or null when the standard cannot carry it. */
 export function buildEpcPayload(transfer: TransferDetails): string | null {

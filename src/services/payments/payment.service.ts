@@ -8,8 +8,6 @@ import {
 import { changeLedgers } from './payment.repository';
 import type { InvoiceLedger } from './payment.types';
 
-export type PaymentService = ReturnType<typeof createPaymentService>;
-
 export function createPaymentService({ database }: ServiceContext) {
   async function commitChange(
     invoiceIds: readonly number[],

@@ -1,5 +1,5 @@
 import { isPresent, removeDuplicates } from '@/lib/arrays';
-import type { IsoDate } from '@/lib/dates';
+import { toItalianDate, type IsoDate } from '@/lib/dates';
 import type { PaymentTerm } from '@/parsers/fatturapa/fatturapa.types';
 import { getPaymentHandling } from '@/parsers/fatturapa/payment-methods';
 
@@ -31,7 +31,7 @@ const isTransfer = ({ method }: PaymentTerm) => getPaymentHandling(method) === '
 /** In Italian whatever the app's language, because the supplier reads it. */
 function buildReference({ number, date, references }: InvoiceContent, term: PaymentTerm): string {
   const parts = [
-    `Fattura ${number} del ${date.split('-').reverse().join('/')}`,
+    `Fattura ${number} del ${toItalianDate(date)}`,
     term.paymentCode,
     ...references.flatMap(({ cig, cup }) => [cig && `CIG ${cig}`, cup && `CUP ${cup}`]),
   ];

@@ -5,7 +5,7 @@ import { createTaskQueue } from '@/lib/task-queue';
 import { LANGUAGES, resolveDeviceLanguage, type Language } from '@/locales/i18n';
 import type { Platform } from '@/platform/platform';
 
-import { SORT_FIELDS, SORT_ORDERS } from '../search/search.types';
+import { NEWEST_FIRST, SORT_FIELDS, SORT_ORDERS } from '../search/search.types';
 
 const STORAGE_KEY = 'preferences';
 
@@ -15,7 +15,7 @@ const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   defaultSort: z
     .object({ field: z.enum(SORT_FIELDS), order: z.enum(SORT_ORDERS) })
-    .catch({ field: 'date', order: 'descending' }),
+    .catch(NEWEST_FIRST),
   acceptedDisclaimer: z
     .object({ version: z.number(), acceptedAt: z.string() })
     .nullable()

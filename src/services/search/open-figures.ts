@@ -2,7 +2,7 @@ import { addCalendarDays, type IsoDate } from '@/lib/dates';
 
 import type { DocumentFilters, InvoiceSum } from './search.types';
 
-const DUE_SOON_DAY_COUNT = 7;
+export const DUE_SOON_DAY_COUNT = 7;
 
 export type OpenFigureName = 'toPay' | 'overdue' | 'dueSoon' | 'toCollect';
 

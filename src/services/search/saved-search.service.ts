@@ -36,8 +36,6 @@ async function requireValidName(executor: SqlExecutor, name: string, searchId?: 
   return name.trim();
 }
 
-export type SavedSearchService = ReturnType<typeof createSavedSearchService>;
-
 export function createSavedSearchService({ database, platform }: ServiceContext) {
   const getToday = () => toIsoDate(platform.clock.getNow());
 

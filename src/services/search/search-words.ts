@@ -20,3 +20,8 @@ export function parseSearchWords(text: string): SearchWord[] {
     })
     .filter((word) => word.text !== '');
 }
+
+/** For a search that knows no amounts. */
+export function parsePlainWords(text: string): string[] {
+  return parseSearchWords(text).map((word) => word.text);
+}

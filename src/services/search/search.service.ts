@@ -10,7 +10,7 @@ import {
 import { buildHighlights } from './highlights';
 import { getFigureFilters, type OpenFigureName, type OpenFigures } from './open-figures';
 import { listMatchingLines } from './search-index.repository';
-import { parseSearchWords } from './search-words';
+import { parsePlainWords, parseSearchWords } from './search-words';
 import {
   countByMonth,
   listMatchingIds,
@@ -31,8 +31,6 @@ import type {
 import { buildPageTextConditions, buildTextConditions } from './text-conditions';
 
 const PAGE_SIZE = 30;
-
-export type SearchService = ReturnType<typeof createSearchService>;
 
 export function createSearchService({ database, platform }: ServiceContext) {
   const getToday = () => toIsoDate(platform.clock.getNow());
@@ -126,11 +124,7 @@ export function createSearchService({ database, platform }: ServiceContext) {
     listYears: () => listYears(database),
 
     listCounterparties: (text: string, limit: number) =>
-      listCounterparties(
-        database,
-        parseSearchWords(text).map((word) => word.text),
-        limit,
-      ),
+      listCounterparties(database, parsePlainWords(text), limit),
 
     findCounterpartyName: (contactId: number) => findCounterpartyName(database, contactId),
   };

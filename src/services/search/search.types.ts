@@ -6,6 +6,7 @@ import type {
   DocumentSummary,
   SignatureStatus,
 } from '../documents/document.types';
+import type { InvoiceDirection } from '../invoices/invoice.types';
 import type { PaymentStatus } from '../payments/payment.types';
 
 export const SORT_FIELDS = ['date', 'total', 'counterparty', 'dueDate'] as const;
@@ -16,11 +17,13 @@ export interface DocumentSort {
   order: (typeof SORT_ORDERS)[number];
 }
 
+export const NEWEST_FIRST: DocumentSort = { field: 'date', order: 'descending' };
+
 /** Every field that is set must match; within a list, any value matches. */
 export interface DocumentFilters {
   /** `signed` also matches a signed invoice. */
   kinds?: DocumentKind[];
-  direction?: 'received' | 'issued';
+  direction?: InvoiceDirection;
   paymentStatuses?: (PaymentStatus | 'overdue')[];
   signatureStatuses?: SignatureStatus[];
   counterpartyId?: number;

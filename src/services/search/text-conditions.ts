@@ -39,11 +39,11 @@ function planSearch(words: readonly SearchWord[]) {
   const leadingWords = phrases.length > 0 ? phrases : [longestWord];
   return {
     candidateIds: phrases.length > 0 ? selectByTrigrams(phrases) : selectByWord(longestWord),
-    rowConditions: testRow(words.filter((word) => !leadingWords.includes(word))),
+    rowConditions: buildRowConditions(words.filter((word) => !leadingWords.includes(word))),
   };
 }
 
-function testRow(words: readonly SearchWord[]): SqlFragment[] {
+function buildRowConditions(words: readonly SearchWord[]): SqlFragment[] {
   if (words.length === 0) return [];
   const tests = words.map(({ text, amountCents }) =>
     amountCents === null
@@ -86,7 +86,9 @@ export async function buildPageTextConditions(
     // The matches of a name are adjacent in name order and can lie behind most other rows, which
     // are skipped faster by id than by reading their text.
     const isSkippedById = sort.field === 'counterparty' && words.some(hasTrigram);
-    const conditions = isSkippedById ? buildTextConditions(words).conditions : testRow(words);
+    const conditions = isSkippedById
+      ? buildTextConditions(words).conditions
+      : buildRowConditions(words);
     return { conditions, hasIdList: false };
   }
   return {

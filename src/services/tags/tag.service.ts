@@ -18,8 +18,6 @@ import {
 } from './tag.repository';
 import type { Tag } from './tag.types';
 
-export type TagService = ReturnType<typeof createTagService>;
-
 function parseTagName(text: string, otherTags: readonly Tag[] = []): string {
   const problem = findTagNameProblem(text, otherTags);
   if (problem) throw new CodedError(problem, `name of length ${text.length} is ${problem}`);

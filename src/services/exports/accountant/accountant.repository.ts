@@ -1,13 +1,10 @@
 import type { SqlExecutor } from '@/database/database';
 import type { DateRange } from '@/lib/dates';
 
+import { INVOICE_SUM_COLUMNS, INVOICES_IN_RANGE } from '../../invoices/invoice-sums';
 import type { GroupTotals, InvoiceGroup } from './accountant.types';
 
 const GROUP_COLUMN = `iif(balance = 'self-invoice', balance, direction) AS "group"`;
-
-const INVOICES_IN_RANGE = `
-  FROM documents CROSS JOIN invoices ON document_id = id
-  WHERE is_listed AND documents.date BETWEEN ? AND ?`;
 
 /** `fileDocumentId` is the invoice's envelope when it has one, since that is what was issued. */
 export function listInvoicesInRange(executor: SqlExecutor, { from, to }: DateRange) {
@@ -20,9 +17,7 @@ export function listInvoicesInRange(executor: SqlExecutor, { from, to }: DateRan
 
 export function listGroupTotals(executor: SqlExecutor, { from, to }: DateRange) {
   return executor.getAll<GroupTotals>(
-    `SELECT ${GROUP_COLUMN}, currency, count(*) AS invoiceCount,
-       total(taxable_cents) AS taxableCents, total(vat_cents) AS vatCents,
-       total(total_cents) AS totalCents, total(withholding_cents) AS withholdingCents
+    `SELECT ${GROUP_COLUMN}, currency, ${INVOICE_SUM_COLUMNS}
      ${INVOICES_IN_RANGE} GROUP BY "group", currency ORDER BY "group", invoiceCount DESC, currency`,
     [from, to],
   );

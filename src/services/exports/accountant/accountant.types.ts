@@ -1,18 +1,13 @@
 import type { StoredDocument } from '../../documents/document.types';
-import type { InvoiceContent } from '../../invoices/invoice.types';
+import type { InvoiceSums } from '../../invoices/invoice-sums';
+import type { InvoiceContent, InvoiceDirection } from '../../invoices/invoice.types';
 
 /** A self-invoice is neither a sale nor a purchase of its own, so it is totalled apart. */
-export type InvoiceGroup = 'issued' | 'received' | 'self-invoice';
+export type InvoiceGroup = InvoiceDirection | 'self-invoice';
 
-/** Credits are subtracted from every amount. */
-export interface GroupTotals {
+export interface GroupTotals extends InvoiceSums {
   group: InvoiceGroup;
   currency: string;
-  invoiceCount: number;
-  taxableCents: number;
-  vatCents: number;
-  totalCents: number;
-  withholdingCents: number;
 }
 
 export interface ExportedInvoice {

@@ -1,6 +1,6 @@
 // The dialect that Excel expects with Italian regional settings, whatever the app's language.
 
-import type { IsoDate } from '@/lib/dates';
+import { toItalianDate, type IsoDate } from '@/lib/dates';
 import { toDecimalString } from '@/lib/money';
 
 /** Without it Excel reads the file as Windows-1252. */
@@ -23,7 +23,7 @@ function formatCell(cell: CsvCell): string {
   if (cell === null) return '';
   if (typeof cell === 'string') return formatText(cell);
   if ('cents' in cell) return toDecimalString(cell.cents).replace('.', ',');
-  return cell.date.split('-').reverse().join('/');
+  return toItalianDate(cell.date);
 }
 
 export function formatCsvLine(cells: readonly CsvCell[]): string {

@@ -1,4 +1,5 @@
 import { createTimeSlicer } from '@/lib/scheduling';
+import { joinTexts } from '@/lib/text';
 import type { SignatureReport } from '@/parsers/cades/cades.types';
 import type { InvoiceLine } from '@/parsers/fatturapa/fatturapa.types';
 
@@ -11,7 +12,6 @@ import {
 } from '../../invoices/invoice-view';
 import type { InvoiceDetail } from '../../invoices/invoice.types';
 import { findActiveRejection } from '../../invoices/sdi-rejection';
-import { joinTexts } from '../../invoices/view-text';
 import { buildSignatureView } from '../../signatures/signature-view';
 import type { TemplateContext } from '../export.types';
 import { html, type Html } from './html';

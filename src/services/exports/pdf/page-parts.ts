@@ -1,7 +1,7 @@
+import { joinTexts } from '@/lib/text';
 import type { SignerStatus } from '@/parsers/cades/cades.types';
 
 import type { AmountRow } from '../../invoices/amounts-view';
-import { joinTexts } from '../../invoices/view-text';
 import type { TemplateContext } from '../export.types';
 import { html, type Html, type HtmlValue } from './html';
 import { PAGE_STYLES } from './page-styles';

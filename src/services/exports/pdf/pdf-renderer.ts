@@ -1,13 +1,13 @@
+import { joinTexts, truncateToBytes } from '@/lib/text';
+
 import { listContents, requireDocument } from '../../documents/document.repository';
 import type { DocumentService } from '../../documents/document.service';
 import type { DocumentSummary, StoredDocument } from '../../documents/document.types';
 import { PDF_MIME_TYPE } from '../../import/mime-types';
 import type { InvoiceService } from '../../invoices/invoice.service';
-import { joinTexts } from '../../invoices/view-text';
 import type { ServiceContext } from '../../service-context';
 import { runStep } from '../export-error';
 import type { ExportFile } from '../export.types';
-import { truncateToBytes } from '../file-names';
 import { createTemplateContext } from '../template-context';
 import { buildEmailHtml } from './email-html';
 import { buildInvoiceHtml } from './invoice-html';

@@ -1,7 +1,7 @@
+import { joinTexts } from '@/lib/text';
 import type { SignatureReport } from '@/parsers/cades/cades.types';
 
 import type { StoredDocument } from '../../documents/document.types';
-import { joinTexts } from '../../invoices/view-text';
 import type { CheckView } from '../../signatures/signature-checks';
 import { buildSignatureView, type SignerView } from '../../signatures/signature-view';
 import type { TemplateContext } from '../export.types';

@@ -1,7 +1,7 @@
 import { formatPeriod, type Period } from '@/lib/periods';
+import { joinTexts } from '@/lib/text';
 
 import { describeVat } from '../../invoices/amounts-view';
-import { joinTexts } from '../../invoices/view-text';
 import type { GroupTotals } from '../accountant/accountant.types';
 import { countInvoices, formatInvoiceCount, formatPeriodDates } from '../accountant/totals-view';
 import type { VatTotal } from '../accountant/vat-totals';

@@ -18,7 +18,7 @@ const DIRECTORY_NAME_BYTES = 8;
  * never collide. A file that no app received is removed at once, and any other after
  * `RETENTION_MS`. What a terminated app leaves goes with the cache at the next launch.
  */
-export function createOutbox({ clock, cryptography, files, printer, sharing }: Platform) {
+export function createFileExporter({ clock, cryptography, files, printer, sharing }: Platform) {
   const storage = files.temporary;
   const expiryByDirectory = new Map<string, number>();
 
