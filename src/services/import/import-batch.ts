@@ -35,6 +35,8 @@ export interface Container {
   documentId: number | null;
   /** The status of an envelope; `none` otherwise. */
   signatureStatus: SignatureStatus;
+  /** The date of the email that is or holds this container. */
+  emailDate?: IsoDate;
   insert(transaction: SqlExecutor, source: DocumentSource): Promise<number>;
 }
 

@@ -72,6 +72,7 @@ export async function importZip(
     file,
     parent,
     signatureStatus: 'none',
+    emailDate: parent?.emailDate,
     insert: (transaction, source) =>
       insertDocument(transaction, { ...source, ...listing, format: 'zip', isListed: false }),
   });
@@ -80,6 +81,10 @@ export async function importZip(
   const status = combineStatuses(entries.map((entry) => entry.status));
   const reason = status === 'failed' ? (entries[0]?.reason ?? null) : null;
   return createResult(file.name, status, { ...describeContainer(opened), reason, entries });
+}
+
+function getEmailDate(batch: ImportBatch, { sentAt }: EmailMessage) {
+  return sentAt ? toIsoDate(new Date(sentAt)) : batch.today;
 }
 
 async function insertMessage(
@@ -94,7 +99,7 @@ async function insertMessage(
     isListed: true,
     title: message.fromName ?? (message.fromAddress || source.fileName),
     subtitle: message.subject,
-    date: message.sentAt ? toIsoDate(new Date(message.sentAt)) : batch.today,
+    date: getEmailDate(batch, message),
   });
   await insertEmail(transaction, documentId, message, batch.mailOrigin);
   await indexDocument(transaction, documentId, listEmailTexts(message, source.fileName));
@@ -120,6 +125,7 @@ export async function importEmail(
     file,
     parent,
     signatureStatus: 'none',
+    emailDate: getEmailDate(batch, email.message),
     insert: (transaction, source) => insertMessage(batch, transaction, source, email.message),
   });
   const entries = await importEntries(batch, opened.container, attachments, innerNesting);

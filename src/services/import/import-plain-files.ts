@@ -65,7 +65,7 @@ export function importOtherFile(
     async (transaction, source) => {
       // A signed file is one row in Documents: its envelope.
       const isListed = parent?.format !== 'envelope';
-      const listing = { title: file.name, subtitle: '', date: batch.today };
+      const listing = { title: file.name, subtitle: '', date: parent?.emailDate ?? batch.today };
       const documentId = await insertDocument(transaction, {
         ...source,
         ...listing,
