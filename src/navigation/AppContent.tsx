@@ -3,7 +3,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type Ref } from 'react';
 
 import { AppLockGate } from '@/components/lock/AppLockGate';
-import { AppErrorBoundary } from '@/components/recovery/AppErrorBoundary';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { useTheme } from '@/components/ui/useTheme';
 import { useArchiveQueryClient } from '@/hooks/useArchiveQueryClient';
@@ -14,6 +13,7 @@ import { hasAcceptedDisclaimer } from '@/services/legal/disclaimer';
 import { resetArchiveStores } from '@/store/archive-store';
 
 import { getAppStage } from './app-stage';
+import { AppErrorBoundary } from './AppErrorBoundary';
 import type { RootStackParamList } from './navigation.types';
 import { RootNavigator } from './RootNavigator';
 

@@ -14,6 +14,7 @@ export type RootStackParamList = {
   Onboarding: undefined;
   MissingKey: undefined;
   ArchiveFailure: undefined;
+  Crash: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   DocumentResults: {
     title: string;
