@@ -11,6 +11,11 @@ interface PackageLock {
   packages: Record<string, { dev?: boolean; devDependencies?: Record<string, string> }>;
 }
 
+interface SourceMap {
+  sources: string[];
+  sourcesContent: (string | null)[];
+}
+
 const PLATFORMS = ['ios', 'android'];
 
 const EXPECTED_FONTS = [
@@ -33,17 +38,25 @@ function listDevPackageDirectories(): Set<string> {
   ]);
 }
 
-/** Returns paths relative to the repository. JSON modules have no source map. */
-function listBundledSources(bundleDirectory: string): string[] {
-  return readdirSync(bundleDirectory)
+/** Returns each source's text by its path in the repository. JSON modules have no source map. */
+function readBundledSources(bundleDirectory: string): Map<string, string | null | undefined> {
+  const sourceMaps = readdirSync(bundleDirectory)
     .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => (readJson(bundleDirectory, name) as { sources: string[] }).sources)
-    .map((source) => source.replace(REPOSITORY_ROOT, '').replace(/^\//, ''));
+    .map((name) => readJson(bundleDirectory, name) as SourceMap);
+  return new Map(
+    sourceMaps.flatMap(({ sources, sourcesContent }) =>
+      sources.map((source, index) => [
+        source.replace(REPOSITORY_ROOT, '').replace(/^\//, ''),
+        sourcesContent[index],
+      ]),
+    ),
+  );
 }
 
 function createBundleChecks(outputDirectory: string, platform: string): Checks {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
-  const sources = listBundledSources(bundleDirectory);
+  const textBySource = readBundledSources(bundleDirectory);
+  const sources = [...textBySource.keys()];
 
   return {
     [`${platform}: the bundle holds the release entry and store billing`]() {
@@ -63,6 +76,10 @@ function createBundleChecks(outputDirectory: string, platform: string): Checks {
         .filter((name) => name.endsWith('.hbc'))
         .some((name) => readFileSync(path.join(bundleDirectory, name)).includes(nextUpdateAt));
       assert.ok(hasList, `The bytecode lacks the list's nextUpdateAt ${nextUpdateAt}`);
+    },
+    [`${platform}: the bundle holds NativeWind's compiled styles`]() {
+      const stylesPath = `node_modules/react-native-css-interop/.cache/${platform}.js`;
+      assert.match(textBySource.get(stylesPath) ?? '', /bg-background/, `${stylesPath} is empty`);
     },
     [`${platform}: nothing comes from dev/, test/, scripts/ or a test file`]() {
       assert.deepEqual(

@@ -1,13 +1,4 @@
-import '@kayahr/text-encoding/encodings/iso-8859-2';
-import '@kayahr/text-encoding/encodings/iso-8859-15';
-import '@kayahr/text-encoding/encodings/macintosh';
-import '@kayahr/text-encoding/encodings/utf-8';
-import '@kayahr/text-encoding/encodings/utf-16';
-import '@kayahr/text-encoding/encodings/windows-1250';
-import '@kayahr/text-encoding/encodings/windows-1251';
-import '@kayahr/text-encoding/encodings/windows-1252';
-
-import { TextDecoder as MultiEncodingTextDecoder } from '@kayahr/text-encoding/no-encodings';
+import { MultiEncodingTextDecoder } from './multi-encoding-text-decoder';
 
 // Expo's TextDecoder supports UTF-8 only, but decodes it 3 to 6 times as fast as the library
 // without a JIT, so it keeps that encoding. The label `iso-8859-1` selects windows-1252.
