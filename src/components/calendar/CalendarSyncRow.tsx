@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useCalendarSyncSetting } from '@/hooks/calendar/useCalendarSyncSetting';
 import { useProGate } from '@/hooks/pro/useProGate';
 import { useFormatters } from '@/hooks/useFormatters';
-import { usePlatform } from '@/hooks/useServices';
+import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 
 import { Banner } from '../ui/Banner';
 import { ListRow } from '../ui/ListRow';
@@ -14,7 +14,7 @@ import { SwitchRow } from '../ui/SwitchRow';
 export function CalendarSyncRow() {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
-  const { device } = usePlatform();
+  const settingsAction = useSystemSettingsAction();
   const { isPro, withPro } = useProGate();
   const { state, pendingCount, hasFailed, ...sync } = useCalendarSyncSetting();
   const rowProps = { icon: 'sync-outline', title: t('calendarSync.title') } as const;
@@ -35,10 +35,7 @@ export function CalendarSyncRow() {
   }
 
   const actions = {
-    denied: {
-      label: t('common.openSystemSettings'),
-      onPress: () => void device.openSystemSettings(),
-    },
+    denied: settingsAction,
     refused: undefined,
     failed: { label: t('common.tryAgain'), onPress: sync.retrySync },
   };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { IsoDate } from '@/lib/dates';
@@ -11,10 +11,8 @@ import { CheckCircle } from '../ui/CheckCircle';
 import { CheckMark } from '../ui/CheckMark';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useTextLayout } from '../ui/useTextLayout';
 import { buildDeadlineView } from './deadline-view';
-
-/** At normal text size. The amount moves to its own line rather than leave the title less. */
-const MIN_TITLE_WIDTH = 112;
 
 interface DeadlineRowProps {
   deadline: Deadline;
@@ -25,7 +23,8 @@ interface DeadlineRowProps {
 
 export function DeadlineRow({ deadline, today, onOpen, onDoneChange }: DeadlineRowProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  // With little room, the amount and its direction have a line of their own.
+  const { isNarrow: isStacked } = useTextLayout();
   const view = buildDeadlineView(deadline, t, useFormatters());
   const { displayTitle, date, isDone, isReceivable } = deadline;
   const tone = isDone ? 'secondary' : 'default';
@@ -53,7 +52,7 @@ export function DeadlineRow({ deadline, today, onOpen, onDoneChange }: DeadlineR
         className="min-h-button flex-1 flex-row flex-wrap content-center items-center gap-x-3 gap-y-0.5 py-3 pr-4"
         onPress={onOpen}
       >
-        <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+        <View className={`gap-0.5 ${isStacked ? 'w-full' : 'shrink grow basis-28'}`}>
           <Text variant="bodyStrong" tone={tone} numberOfLines={2}>
             {displayTitle}
           </Text>
@@ -69,7 +68,13 @@ export function DeadlineRow({ deadline, today, onOpen, onDoneChange }: DeadlineR
           )}
         </View>
         {!!view.amount && (
-          <View className="ml-auto shrink items-end gap-0.5">
+          <View
+            className={
+              isStacked
+                ? 'w-full flex-row flex-wrap items-baseline justify-between gap-x-3'
+                : 'ml-auto shrink items-end gap-0.5'
+            }
+          >
             <Text variant="bodyStrong" tone={isReceivable && !isDone ? 'info' : tone} isTabular>
               {isReceivable ? `+${view.amount}` : view.amount}
             </Text>

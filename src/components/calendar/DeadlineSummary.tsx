@@ -16,12 +16,14 @@ import { ListRow } from '../ui/ListRow';
 import { StatusChip } from '../ui/StatusChip';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
+import { useTextLayout } from '../ui/useTextLayout';
 import { buildDeadlineView } from './deadline-view';
 
 /** The stored state of a deadline, above its editable fields. The tick applies at once. */
 export function DeadlineSummary({ deadline }: { deadline: Deadline }) {
   const { t } = useTranslation();
   const today = useToday();
+  const { isNarrow } = useTextLayout();
   const openDocument = useOpenDocument();
   const setDeadlineDone = useSetDeadlineDone();
   const view = buildDeadlineView(deadline, t, useFormatters());
@@ -42,7 +44,8 @@ export function DeadlineSummary({ deadline }: { deadline: Deadline }) {
           aria-checked={isDone}
           leading={<CheckMark isChecked={isDone} tone="success" />}
           title={t(isDone ? 'calendar.states.done' : 'calendar.form.markDone')}
-          trailing={dueStatus && <StatusChip {...dueStatus} />}
+          subtitle={isNarrow ? dueStatus?.label : undefined}
+          trailing={!isNarrow && dueStatus && <StatusChip {...dueStatus} />}
           isDisabled={!view.isPayable}
           onPress={() => setDeadlineDone(deadline.id, !isDone)}
         />

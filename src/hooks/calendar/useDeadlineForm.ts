@@ -13,6 +13,7 @@ import { useDiscardGuard } from '../useDiscardGuard';
 import { useFormatters } from '../useFormatters';
 import { useSaveMutation } from '../useSaveMutation';
 import { useServices } from '../useServices';
+import { useSystemSettingsAction } from '../useSystemSettingsAction';
 
 export type DeadlineFormControl = ReturnType<typeof useDeadlineForm>['control'];
 
@@ -23,6 +24,7 @@ export function useDeadlineForm(initialInput: DeadlineInput, deadline: Deadline 
   const { deadlineService, reminderService, platform } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
+  const settingsAction = useSystemSettingsAction();
   const isInstalment = Boolean(deadline?.instalment);
   const { title, date, amountCents, isReceivable, documentId, reminderMinutes } = initialInput;
 
@@ -45,10 +47,7 @@ export function useDeadlineForm(initialInput: DeadlineInput, deadline: Deadline 
 
     const needsReminder = !deadline?.isDone && isReminderUpcoming(input, platform.clock.getNow());
     if (needsReminder && !(await reminderService.requestPermission())) {
-      showToast(t('calendar.reminders.savedWithoutPermission'), {
-        label: t('common.openSystemSettings'),
-        onPress: () => void platform.device.openSystemSettings(),
-      });
+      showToast(t('calendar.reminders.savedWithoutPermission'), settingsAction);
     } else {
       showToast(t('calendar.form.saved'));
     }

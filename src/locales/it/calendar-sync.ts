@@ -3,16 +3,16 @@ import type { calendarSyncText as english } from '../en/calendar-sync';
 export const calendarSyncText: typeof english = {
   title: 'Sincronizza con il calendario',
   status: {
-    synced: 'Le scadenze sono nel calendario “Faldone” di questo telefono.',
+    synced: 'Le scadenze sono nel calendario «Faldone» di questo telefono.',
     pending_one: 'Aggiornamento di {{total}} evento…',
     pending_other: 'Aggiornamento di {{total}} eventi…',
     paused: 'In pausa finché non riattivi PRO. Gli eventi restano come sono.',
   },
   problems: {
     denied:
-      'La sincronizzazione è disattivata perché Faldone non ha accesso al calendario. Riattivala e consenti l’accesso completo, dalle impostazioni se non ti viene chiesto.',
+      'Serve l’accesso completo al calendario. Consentilo nelle impostazioni, poi riattiva la sincronizzazione.',
     refused:
-      'La sincronizzazione è disattivata perché questo telefono non consente un calendario solo locale, come può accadere con Calendario iCloud. Faldone non scrive mai in un calendario online.',
+      'Sincronizzazione disattivata: il telefono non permette di creare un calendario locale (può succedere con iCloud) e Faldone non scrive mai in quelli online.',
     failed: 'Alcuni eventi non sono stati aggiornati. Le tue scadenze non sono cambiate.',
   },
   removed: 'Gli eventi sono stati rimossi dal calendario',
