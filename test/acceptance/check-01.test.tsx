@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../support/press-button';
 import { launchApp } from '../support/render-app';
 import { createTestInstall } from '../support/test-services';
 
@@ -8,7 +9,7 @@ describe('acceptance check 1', () => {
     await launchApp(createTestInstall().platform);
     expect(screen.getByText(/gives no tax, accounting or legal advice/)).toBeVisible();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Accept' }));
+    await pressButton('Accept');
     expect(await screen.findByText('No documents yet')).toBeVisible();
 
     await userEvent.press(screen.getByRole('tab', { name: 'Contacts' }));

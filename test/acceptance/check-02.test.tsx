@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { pickFiles } from '../support/import-screen';
-import { pressButton } from '../support/invoice-screen';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { buildInvoiceFile, createTestServices } from '../support/test-services';
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickFiles, pressButton } from '../support/import-screen';
+import { pickFiles } from '../support/import-screen';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { buildInvoiceFile, createTestServices, importInvoice } from '../support/test-services';
 

@@ -4,7 +4,8 @@ import { buildEnvelope } from '../../dev/builders/envelope';
 import { buildInvoiceBytes } from '../../dev/builders/invoice';
 import { createIncomingFile } from '../../dev/file-picker.fake';
 import { replaceBytes } from '../support/envelopes';
-import { pickFiles, pressButton } from '../support/import-screen';
+import { pickFiles } from '../support/import-screen';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { createTestServices, importFile } from '../support/test-services';
 

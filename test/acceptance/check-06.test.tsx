@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildEmail } from '../../dev/builders/email';
 import { buildInvoiceBytes } from '../../dev/builders/invoice';
 import { createIncomingFile } from '../../dev/file-picker.fake';
-import { pickFiles, pressButton } from '../support/import-screen';
+import { pickFiles } from '../support/import-screen';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '../support/invoice-screen';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { createTestServices, importInvoice } from '../support/test-services';
 

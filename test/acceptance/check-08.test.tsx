@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { expectRows, pressButton, searchDocuments } from '../support/documents-screen';
+import { expectRows, searchDocuments } from '../support/documents-screen';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { withTotal } from '../support/search';
 import { createTestServices, importInvoice } from '../support/test-services';

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { buildEnvelope } from '../../dev/builders/envelope';
 import { buildInvoiceBytes } from '../../dev/builders/invoice';
 import { getPrintedText } from '../support/exports';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { createTestServices, importFile } from '../support/test-services';
 
@@ -17,7 +18,7 @@ async function openInvoice(fileName: string, bytes: Uint8Array) {
 }
 
 async function chooseShareAction(name: RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
   fireEvent.press(await within(await screen.findByTestId('sheet')).findByRole('button', { name }));
 }
 
@@ -28,7 +29,7 @@ describe('acceptance check 9', () => {
   it('generates a PDF, then shares one that shows the parties and totals', async () => {
     const platform = await openInvoice('fattura.xml', invoiceBytes);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Generate PDF' }));
+    await pressButton('Generate PDF');
     await waitFor(() => expect(platform.printer.previewedUris).toHaveLength(1));
     await waitUntilIdle();
     await chooseShareAction(/Share PDF/);
@@ -64,7 +65,7 @@ describe('acceptance check 9', () => {
     const { printer } = await openInvoice('fattura.xml', invoiceBytes);
     printer.isFailing = true;
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Generate PDF' }));
+    await pressButton('Generate PDF');
 
     expect(await screen.findByText('The PDF could not be created. Try again.')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeAds } from '../../dev/ads.fake';
-import { pressButton } from '../support/documents-screen';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { createTestServices, importInvoice } from '../support/test-services';
 

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { activatePro } from '../support/activate-pro';
 import { listEventSummaries } from '../support/calendar-sync';
 import { addDeadline } from '../support/deadlines';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
@@ -17,12 +18,12 @@ describe('acceptance check 11', () => {
     await waitFor(() => expect(listEventSummaries(services)).toEqual(['2027-01-10 Rent']));
     const eventIds = [...services.platform.calendar.events.keys()];
 
-    await userEvent.press(screen.getByRole('button', { name: 'Rent' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Date' }));
+    await pressButton('Rent');
+    await pressButton('Date');
     await userEvent.press(await screen.findByLabelText('Type in date'));
     fireEvent.changeText(screen.getByDisplayValue('10/01/2027'), '03/02/2027');
-    await userEvent.press(screen.getByRole('button', { name: 'Done' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Done');
+    await pressButton('Save');
 
     await waitFor(() => expect(listEventSummaries(services)).toEqual(['2027-02-03 Rent']));
     expect([...services.platform.calendar.events.keys()]).toEqual(eventIds);

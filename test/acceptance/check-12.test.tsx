@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildEnvelope } from '../../dev/builders/envelope';
 import { buildInvoiceBytes } from '../../dev/builders/invoice';
-import { pressButton } from '../support/import-screen';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { createTestServices, importFile } from '../support/test-services';
 

@@ -10,6 +10,7 @@ import { buildEnvelope } from '../../dev/builders/envelope';
 import { buildInvoiceBytes, DEFAULT_IBAN } from '../../dev/builders/invoice';
 import { createIncomingFile } from '../../dev/file-picker.fake';
 import { listFilesRecursively } from '../support/archive-contents';
+import { pressButton } from '../support/press-button';
 import { launchApp } from '../support/render-app';
 import { createTestInstall } from '../support/test-services';
 
@@ -41,9 +42,6 @@ function recordRequests() {
   jest.spyOn(Socket.prototype, 'connect').mockImplementation(recordRequest);
   return recordRequest;
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 /** Returns what left the encrypted archive during a first run, an import, a search and a detail. */
 async function runJourney() {

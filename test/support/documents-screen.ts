@@ -24,10 +24,6 @@ export function expectRows(labelParts: readonly string[]) {
   });
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function searchDocuments(text: string) {
   await userEvent.paste(await screen.findByLabelText('Search documents'), text);
 }

@@ -9,7 +9,3 @@ export function pickFiles(platform: { filePicker: FakeFilePicker }, files: Incom
   platform.filePicker.queuePick(files);
   fireEvent.press(screen.getByRole('button', { name: 'Import files' }));
 }
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}

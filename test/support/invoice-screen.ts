@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Platform } from '@/platform/platform';
 
@@ -10,10 +10,4 @@ export async function openInvoice(services: { platform: Platform }, documentId: 
   await app.navigate('InvoiceDetail', { documentId });
   await screen.findByRole('heading', { name: 'Payment' });
   return app;
-}
-
-export async function pressButton(name: string | RegExp, overlay?: 'sheet' | 'dialog') {
-  const container = overlay ? within(await screen.findByTestId(overlay)) : screen;
-  const button = await container.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }

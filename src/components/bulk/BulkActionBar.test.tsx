@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor, within } from '@testing-library/react-
 import { BackHandler } from 'react-native';
 
 import { activatePro, expirePro } from '../../../test/support/activate-pro';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 
@@ -15,10 +16,6 @@ async function startSelection() {
   await userEvent.longPress(firstRow);
   await screen.findByText('1 selected');
   return { ...services, ...app };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function selectAllResults() {

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { DEFAULT_IBAN, type InvoiceOptions } from '../../../dev/builders/invoice';
 import { OTHER_IBAN } from '../../../test/support/invoice-detail';
-import { openInvoice, pressButton } from '../../../test/support/invoice-screen';
+import { openInvoice } from '../../../test/support/invoice-screen';
+import { pressButton } from '../../../test/support/press-button';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 
 const QR_CODE_LABEL = 'SEPA QR code for this transfer';

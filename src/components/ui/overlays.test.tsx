@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { pressButton } from '../../../test/support/press-button';
 import { renderWithTheme } from '../../../test/support/render-with-theme';
 import { ActionMenu } from './ActionMenu';
 import { Button } from './Button';
@@ -8,9 +9,6 @@ import { PromptDialog } from './PromptDialog';
 import { SelectRow } from './SelectRow';
 import { useConfirm } from './useConfirm';
 import { useToast } from './useToast';
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('Sheet', () => {
   async function openMenu(onShare = jest.fn()) {
@@ -98,7 +96,7 @@ describe('PromptDialog', () => {
     const callbacks = { validate, onSubmit, onClose };
     renderWithTheme(<PromptDialog isOpen title="Rename" label="Name" {...callbacks} />);
     fireEvent.changeText(await screen.findByLabelText('Name'), name);
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
     return { onClose };
   }
 

@@ -8,7 +8,7 @@ import {
   removeElements,
   setElementText,
   type SourceEdit,
-} from '../../../test/parse-invoice';
+} from '../../../test/support/parse-invoice';
 
 const getAmounts = (options: InvoiceOptions, ...edits: SourceEdit[]) =>
   parseBuiltInvoice(options, ...edits).amounts;

@@ -1,4 +1,8 @@
-import { parseBuiltInvoice, parseBuiltXml, setElementText } from '../../../test/parse-invoice';
+import {
+  parseBuiltInvoice,
+  parseBuiltXml,
+  setElementText,
+} from '../../../test/support/parse-invoice';
 import { readEmbeddedAttachment } from './parse-invoices';
 
 const PDF = new TextEncoder().encode('%PDF-1.4 invented');

@@ -6,7 +6,7 @@ import {
   parseBuiltXml,
   removeElements,
   setElementText,
-} from '../../../test/parse-invoice';
+} from '../../../test/support/parse-invoice';
 import { ParseError } from '../parse-error';
 import { parseXml } from '../xml/parse-xml';
 import { isInvoiceRoot, parseInvoices } from './parse-invoices';

@@ -1,4 +1,4 @@
-import { parseBuiltXml } from '../../../test/parse-invoice';
+import { parseBuiltXml } from '../../../test/support/parse-invoice';
 import { readXadesCertificates, readXadesSigningTime } from './parse-invoices';
 
 const parseSignedXml = (content: string) =>

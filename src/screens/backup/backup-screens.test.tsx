@@ -1,18 +1,16 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { getRootServices } from '@/services/root-services';
 
 import { createIncomingFile } from '../../../dev/file-picker.fake';
 import { exportBackupBytes, PASSPHRASE } from '../../../test/support/backup';
+import { pressButton } from '../../../test/support/press-button';
 import { launchApp, renderApp } from '../../../test/support/render-app';
 import {
   createTestInstall,
   createTestServices,
   importInvoice,
 } from '../../../test/support/test-services';
-
-const pressButton = async (name, scope = screen) =>
-  userEvent.press(await scope.findByRole('button', { name }));
 
 async function pickBackup({ filePicker }, passphrase) {
   const source = await createTestServices();
@@ -70,7 +68,7 @@ it('returns to Onboarding after a reset from the missing-key screen', async () =
   await launchWithClosedArchive(({ secureStorage }) => secureStorage.loseEntries());
 
   await pressButton('Reset and start again');
-  await pressButton('Delete everything', within(await screen.findByTestId('dialog')));
+  await pressButton('Delete everything', 'dialog');
 
   expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { activatePro } from '../../../test/support/activate-pro';
 import { addDeadline, importInstalments } from '../../../test/support/deadlines';
 import { captureAppState } from '../../../test/support/phone';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices } from '../../../test/support/test-services';
 
@@ -11,9 +12,6 @@ let services: Awaited<ReturnType<typeof createTestServices>>;
 beforeEach(async () => {
   services = await createTestServices();
 });
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function openCalendar() {
   await renderApp(services);

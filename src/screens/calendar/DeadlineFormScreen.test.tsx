@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-lib
 import { DISCLAIMER_VERSION } from '@/services/legal/disclaimer';
 
 import { addDeadline, importInstalments } from '../../../test/support/deadlines';
+import { pressButton } from '../../../test/support/press-button';
 import { launchApp, renderApp } from '../../../test/support/render-app';
 import { createTestServices, TEST_NOW } from '../../../test/support/test-services';
 
@@ -11,9 +12,6 @@ let services: Awaited<ReturnType<typeof createTestServices>>;
 beforeEach(async () => {
   services = await createTestServices();
 });
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 it('adds a deadline on the selected day, and asks for the permission of its reminder', async () => {
   const { notifications } = services.platform;

@@ -1,10 +1,8 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
-
-const pressButton = async (name, scope = screen) =>
-  userEvent.press(await scope.findByRole('button', { name }));
 
 async function openNewContactForm() {
   const services = await createTestServices();
@@ -82,8 +80,8 @@ it('deletes a contact after a confirmation', async () => {
   const { contactService } = await openSupplier();
 
   await pressButton('More actions');
-  await pressButton('Delete', within(await screen.findByTestId('sheet')));
-  await pressButton('Delete', within(await screen.findByTestId('dialog')));
+  await pressButton('Delete', 'sheet');
+  await pressButton('Delete', 'dialog');
 
   await screen.findByText('Contact deleted');
   expect(await contactService.getContact(1)).toBeNull();

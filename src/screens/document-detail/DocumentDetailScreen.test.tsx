@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { buildEmail } from '../../../dev/builders/email';
 import { buildInvoiceBytes } from '../../../dev/builders/invoice';
 import { buildPdf } from '../../../dev/builders/pdf';
-import { pressButton } from '../../../test/support/import-screen';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices, importFile } from '../../../test/support/test-services';
 

@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
-import { expectRows, pressButton, searchDocuments } from '../../../test/support/documents-screen';
+import { expectRows, searchDocuments } from '../../../test/support/documents-screen';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { buildQuery, withTotal } from '../../../test/support/search';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';

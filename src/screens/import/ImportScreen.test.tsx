@@ -6,7 +6,8 @@ import { DISCLAIMER_VERSION } from '@/services/legal/disclaimer';
 import { buildInvoiceBytes } from '../../../dev/builders/invoice';
 import { buildZip } from '../../../dev/builders/zip';
 import { createIncomingFile } from '../../../dev/file-picker.fake';
-import { pickFiles, pressButton } from '../../../test/support/import-screen';
+import { pickFiles } from '../../../test/support/import-screen';
+import { pressButton } from '../../../test/support/press-button';
 import { launchApp, renderApp } from '../../../test/support/render-app';
 import {
   buildInvoiceFile,

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSdiReceiptBytes } from '../../../dev/builders/sdi';
-import { openInvoice, pressButton } from '../../../test/support/invoice-screen';
+import { openInvoice } from '../../../test/support/invoice-screen';
 import { OTHER_IBAN } from '../../../test/support/invoice-detail';
+import { pressButton } from '../../../test/support/press-button';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';
 
 describe('Invoice Detail', () => {

@@ -3,7 +3,7 @@ import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-
 import { TEST_MAIL_ACCOUNT } from '../../../dev/mail.fake';
 import { activatePro } from '../../../test/support/activate-pro';
 import { buildInvoicePec } from '../../../test/support/mail';
-import { pressButton } from '../../../test/support/documents-screen';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices } from '../../../test/support/test-services';
 
@@ -14,7 +14,7 @@ async function openNewAccountForm() {
   await activatePro(services);
   const { navigate } = await renderApp(services);
   await navigate('MailAccounts');
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Add an account' }));
+  await pressButton('Add an account');
   await screen.findByLabelText('Username');
   return services;
 }

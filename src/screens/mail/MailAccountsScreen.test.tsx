@@ -7,7 +7,7 @@ import {
   buildTruncatedInvoicePec,
   createMailServices,
 } from '../../../test/support/mail';
-import { pressButton } from '../../../test/support/documents-screen';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 
 describe('opening the app', () => {

@@ -1,6 +1,7 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { countRows } from '../../../test/support/archive-contents';
+import { pressButton } from '../../../test/support/press-button';
 import { launchApp } from '../../../test/support/render-app';
 import {
   buildInvoiceFile,
@@ -11,9 +12,6 @@ import {
 } from '../../../test/support/test-services';
 import { DISCLAIMER_VERSION } from '@/services/legal/disclaimer';
 import { getRootServices } from '@/services/root-services';
-
-const pressAccept = async () =>
-  userEvent.press(await screen.findByRole('button', { name: 'Accept' }));
 
 /** An archive whose owner accepted only the previous text. */
 async function createOutdatedAcceptance() {
@@ -28,7 +26,7 @@ it('stores the acceptance with its date and text version', async () => {
   const { platform } = createTestInstall();
   await launchApp(platform);
 
-  await pressAccept();
+  await pressButton('Accept');
 
   await screen.findByText('No documents yet');
   expect(getRootServices(platform).preferenceService.store.getState().acceptedDisclaimer).toEqual({
@@ -42,7 +40,7 @@ it('says so when the acceptance cannot be stored, and creates no archive', async
   jest.spyOn(platform.preferenceStorage, 'setItem').mockRejectedValue(new Error('disk full'));
   await launchApp(platform);
 
-  await pressAccept();
+  await pressButton('Accept');
 
   expect(await screen.findByText(/acceptance could not be saved/)).toBeVisible();
   expect(platform.secureStorage.entries.size).toBe(0);
@@ -53,7 +51,7 @@ it('shows the failure when the archive cannot be created', async () => {
   const { navigationRef } = await launchApp(platform);
   platform.secureStorage.isFailing = true;
 
-  await pressAccept();
+  await pressButton('Accept');
 
   await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('ArchiveFailure'));
 });
@@ -64,7 +62,7 @@ it('asks again for a new text version, and keeps the documents', async () => {
   await launchApp(services.platform);
   expect(screen.getByText('The legal notes have changed')).toBeVisible();
 
-  await pressAccept();
+  await pressButton('Accept');
 
   expect(await screen.findByText('Tipografia Aurora')).toBeVisible();
 });
@@ -101,7 +99,7 @@ describe('before acceptance', () => {
     await act(async () => services.platform.shareReceiver.shareFiles([file]));
     expect(await countRows(services, 'documents')).toBe(0);
 
-    await pressAccept();
+    await pressButton('Accept');
     expect(await screen.findAllByText(/2027\/77/)).not.toHaveLength(0);
   });
 });

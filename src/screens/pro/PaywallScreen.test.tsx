@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { activatePro } from '../../../test/support/activate-pro';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices } from '../../../test/support/test-services';
 import type { RootStackParamList } from '@/navigation/navigation.types';
@@ -17,10 +18,6 @@ async function openPaywall(services: TestServices, parameters?: RootStackParamLi
     waitForRoutes: (...expected: string[]) =>
       waitFor(() => expect(getRouteNames()).toEqual(expected)),
   };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('buys the selected plan and replaces itself with the destination', async () => {

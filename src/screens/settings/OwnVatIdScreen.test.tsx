@@ -1,12 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_CUSTOMER } from '../../../dev/builders/invoice';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 import type { Services } from '@/services/create-services';
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function saveVatId(services: Services, input: string) {
   const { navigate } = await renderApp(services);

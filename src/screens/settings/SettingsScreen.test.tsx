@@ -2,12 +2,10 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { activatePro } from '../../../test/support/activate-pro';
 import { countOriginalFiles } from '../../../test/support/archive-contents';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 import type { Services } from '@/services/create-services';
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function chooseOption(rowName: RegExp, optionName: string) {
   await pressButton(rowName);

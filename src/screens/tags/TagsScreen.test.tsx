@@ -1,6 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { activatePro, expirePro } from '../../../test/support/activate-pro';
+import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 
@@ -10,10 +11,6 @@ async function createTaggedInvoice(...names: string[]) {
   const documentId = await importInvoice(services);
   for (const name of names) await services.tagService.addTag([documentId], name);
   return { ...services, documentId };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('renames a tag once its name is unique', async () => {

@@ -2,7 +2,7 @@ import { createFormatters } from '@/lib/format';
 import { getTranslator } from '@/locales/i18n';
 
 import type { InvoiceOptions } from '../../../dev/builders/invoice';
-import { parseBuiltInvoice } from '../../../test/parse-invoice';
+import { parseBuiltInvoice } from '../../../test/support/parse-invoice';
 import { OTHER_IBAN } from '../../../test/support/invoice-detail';
 import { buildDifferenceRows } from './comparison-view';
 

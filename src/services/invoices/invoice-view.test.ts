@@ -3,7 +3,7 @@ import { joinTexts } from '@/lib/text';
 import { getTranslator } from '@/locales/i18n';
 
 import type { InvoiceOptions } from '../../../dev/builders/invoice';
-import { parseBuiltInvoice } from '../../../test/parse-invoice';
+import { parseBuiltInvoice } from '../../../test/support/parse-invoice';
 import { importInvoiceDetail } from '../../../test/support/invoice-detail';
 import { buildInvoiceView, buildLineView } from './invoice-view';
 import { buildIbanWarningView } from './warning-view';
