@@ -18,7 +18,8 @@ const CONTACT_COLUMNS = `
 /** Takes one parameter: a JSON array of normalised words, all of which must match. */
 export const CONTACT_MATCHES_WORDS = `NOT EXISTS (
   SELECT 1 FROM json_each(?) WHERE NOT instr(
-    lower(concat_ws(' ', sort_name, vat_id, tax_code, replace(email, '.', ''), replace(phone, ' ', ''))),
+    lower(replace(
+      concat_ws(' ', sort_name, vat_id, tax_code, email, replace(phone, ' ', '')), '.', '')),
     value))`;
 
 function toTypedColumns({ name, address, email, phone }: ContactInput) {

@@ -31,6 +31,13 @@ describe('the list', () => {
     expect(await listNames(services)).toEqual(['alfa', 'Èlite', 'Zeta']);
   });
 
+  it.each(['045.000.0142', '0450000142'])('finds a dotted phone number by "%s"', async (text) => {
+    const services = await createTestServices();
+    await services.contactService.createContact(buildContact({ phone: '045.000.0142' }));
+
+    expect(await listNames(services, text)).toEqual(['Giulia Ferraresi']);
+  });
+
   it.each(['caffe srl', '00990000010', 'mario.rossi@', '0450000142'])(
     'finds a contact by "%s"',
     async (text) => {
