@@ -51,7 +51,7 @@ export function useContactActions(contact: Contact) {
     editContact,
     callContact: phone === null ? editContact : () => void openUrl(toPhoneUrl(phone)),
     emailContact: email === null ? editContact : () => void openUrl(toEmailUrl(email)),
-    saveToDevice: deviceSave.start,
+    saveToDevice: deviceSave.startCall,
     isPermissionDenied: deviceSave.isDenied,
     deleteContact: () => deletion.mutate(),
   };

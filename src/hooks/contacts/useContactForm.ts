@@ -84,7 +84,7 @@ export function useContactForm(contact: ContactSummary | null) {
     hasDocuments,
     openChoices,
     closeChoices: () => setOpenChoices([]),
-    pickFromDevice: devicePick.start,
+    pickFromDevice: devicePick.startCall,
     isPermissionDenied: devicePick.isDenied,
     // The form stays mounted during the closing transition, when a second press would save a copy.
     isSaving: saving.isPending || saving.data === true,

@@ -12,5 +12,5 @@ export function useDeviceContactsMutation(callDevice: () => Promise<void>) {
     mutationFn: callDevice,
     onError: (cause) => !(cause instanceof ContactError) && showToast(t('contacts.device.failed')),
   });
-  return { start: () => !isPending && mutate(), isDenied: error instanceof ContactError };
+  return { startCall: () => !isPending && mutate(), isDenied: error instanceof ContactError };
 }

@@ -27,13 +27,3 @@ export function getImportDestination(results: readonly ImportResult[]): ImportDe
   const document = listedItems[0] ?? (items.length === 1 ? items[0] : undefined);
   return document ? { type: 'document', document } : { type: 'results' };
 }
-
-export function listImportedInvoiceIds(results: readonly ImportResult[]): number[] {
-  return results
-    .flatMap(flattenResult)
-    .filter(({ format }) => format === 'invoice')
-    .flatMap(({ documentIds, storedDocumentIds }) => {
-      const storedIds = new Set(storedDocumentIds);
-      return documentIds.filter((id) => storedIds.has(id));
-    });
-}

@@ -8,13 +8,14 @@ import { useToast } from '@/components/ui/useToast';
 import { toIsoDate } from '@/lib/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ImportResult } from '@/services/import/import.types';
+import { listImportedInvoiceIds } from '@/services/import/imported-invoice-ids';
 import { listResults, summarizeImport, type ImportCounts } from '@/store/import-progress';
 import { stopImport, useImportStore } from '@/store/import.store';
 
 import { useFormatters } from '../useFormatters';
 import { getDocumentRoute } from '../useOpenDocument';
 import { useServices } from '../useServices';
-import { getImportDestination, listImportedInvoiceIds } from './import-destination';
+import { getImportDestination } from './import-destination';
 import { describeCounts } from './import-text';
 import { useShowImport } from './useImportFiles';
 

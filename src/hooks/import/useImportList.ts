@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import { listImportedInvoiceIds } from '@/services/import/imported-invoice-ids';
 import { listResults, summarizeImport } from '@/store/import-progress';
 import { isImportActive, useImportStore } from '@/store/import.store';
 
-import { listImportedInvoiceIds } from './import-destination';
 import { buildImportRows, type ImportFilter } from './import-rows';
 
 export function useImportList() {

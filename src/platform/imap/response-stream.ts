@@ -37,18 +37,18 @@ export function openResponseStream(
         receiveChunk(chunk);
       } catch (error) {
         if (!(error instanceof MailError)) throw error;
-        fail(error);
+        closeWithError(error);
       }
       notifyReader?.();
     },
     onError({ isTlsFailure, description }) {
-      fail(
+      closeWithError(
         isTlsFailure
           ? new MailError('tls-failed', `TLS handshake with ${endpoint} failed`, description)
           : createDisconnectionError(),
       );
     },
-    onClose: () => fail(createDisconnectionError()),
+    onClose: () => closeWithError(createDisconnectionError()),
   });
 
   function receiveChunk(chunk: Uint8Array) {
@@ -68,7 +68,7 @@ export function openResponseStream(
       : new MailError('unreachable', `cannot connect to ${endpoint}`);
   }
 
-  function fail(error: MailError) {
+  function closeWithError(error: MailError) {
     if (failure) return;
     failure = error;
     socket.destroy();
@@ -78,7 +78,9 @@ export function openResponseStream(
   function waitForActivity(): Promise<void> {
     return new Promise((resolve) => {
       const timer = setTimeout(() => {
-        fail(new MailError('timeout', `${endpoint} sent nothing for ${MAIL_TIMEOUT_MS} ms`));
+        closeWithError(
+          new MailError('timeout', `${endpoint} sent nothing for ${MAIL_TIMEOUT_MS} ms`),
+        );
       }, MAIL_TIMEOUT_MS);
       notifyReader = () => {
         clearTimeout(timer);
@@ -112,6 +114,6 @@ export function openResponseStream(
       sizeSinceWrite = 0;
       if (!failure) socket.write(bytes);
     },
-    close: () => fail(createDisconnectionError()),
+    close: () => closeWithError(createDisconnectionError()),
   };
 }

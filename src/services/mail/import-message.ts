@@ -6,6 +6,7 @@ import { MAIL_HEADER_SIZE, type MailEvent } from '@/platform/mail-client';
 import { createFailure, flattenResult } from '../import/import-results';
 import type { ImportService } from '../import/import.service';
 import type { ImportResult } from '../import/import.types';
+import { listImportedInvoiceIds } from '../import/imported-invoice-ids';
 import { LocalMailError } from './mail-errors';
 import type { MailFailure } from './mail.types';
 
@@ -28,13 +29,12 @@ export async function importMessage(
     return { isNewEmail: false, newInvoiceCount: 0, failures: [failure] };
   }
   const result = await importEventBytes(importService, accountId, event);
-  const results = flattenResult(result);
-  if (results.some(({ reason }) => reason === 'storage-failed')) {
+  if (flattenResult(result).some(({ reason }) => reason === 'storage-failed')) {
     throw new LocalMailError('storage-failed', `message with uid ${event.uid} was not stored`);
   }
   return {
     isNewEmail: result.storedDocumentIds.length > 0,
-    newInvoiceCount: results.flatMap(listNewInvoiceIds).length,
+    newInvoiceCount: listImportedInvoiceIds([result]).length,
     failures: await describeFailures(result, event.bytes),
   };
 }
@@ -49,10 +49,6 @@ async function importEventBytes(
   // The pipeline would call it unsupported, which here means an email without attachments.
   if (!isEmail(bytes)) return createFailure(fileName, 'email-malformed');
   return importService.importMailMessage(fileName, bytes, { accountId, messageUid: uid });
-}
-
-function listNewInvoiceIds({ format, documentIds, storedDocumentIds }: ImportResult): number[] {
-  return format === 'invoice' ? documentIds.filter((id) => storedDocumentIds.includes(id)) : [];
 }
 
 async function describeFailures(message: ImportResult, bytes: Bytes): Promise<MailFailure[]> {
