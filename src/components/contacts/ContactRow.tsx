@@ -13,11 +13,14 @@ import { countDocuments, describeOpenAmount, getRoleLabel } from './contact-view
 export function ContactRow({ contact, onPress }: { contact: ContactSummary; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { isNarrow } = useTextLayout();
+  const { isNarrow, isLargeText } = useTextLayout();
   const documentCount = countDocuments(contact.balances);
+  const separator = isLargeText ? '\n' : ' · ';
   const subtitle =
     documentCount > 0
-      ? `${getRoleLabel(contact, t)} · ${t('common.documentCount', { count: documentCount })}`
+      ? [getRoleLabel(contact, t), t('common.documentCount', { count: documentCount })].join(
+          separator,
+        )
       : (contact.email ?? contact.phone ?? t('contacts.noDocuments'));
   const openAmounts = contact.balances
     .filter(({ openCents }) => openCents !== 0)
@@ -40,7 +43,7 @@ export function ContactRow({ contact, onPress }: { contact: ContactSummary; onPr
           <Text variant="bodyStrong" numberOfLines={isNarrow ? 2 : 1}>
             {contact.name}
           </Text>
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" numberOfLines={isNarrow ? undefined : 1}>
             {subtitle}
           </Text>
         </View>
@@ -50,14 +53,16 @@ export function ContactRow({ contact, onPress }: { contact: ContactSummary; onPr
               <View
                 key={index}
                 className={
-                  isNarrow ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end gap-0.5'
+                  isNarrow
+                    ? 'flex-row flex-wrap items-baseline gap-x-2'
+                    : 'flex-col-reverse items-end gap-0.5'
                 }
               >
-                <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={1.7}>
-                  {amount}
-                </Text>
                 <Text variant="caption" tone="secondary">
                   {label}
+                </Text>
+                <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={1.7}>
+                  {amount}
                 </Text>
               </View>
             ))}

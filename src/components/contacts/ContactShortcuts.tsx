@@ -20,7 +20,7 @@ function Shortcut({
   return (
     <Touchable
       accessibilityLabel={label}
-      className="grow basis-20 items-center gap-1 rounded-card border border-border bg-surface px-2 py-3"
+      className="grow basis-20 items-center gap-1 rounded-card border border-border bg-surface px-1 py-3"
       onPress={onPress}
     >
       <Icon name={icon} />

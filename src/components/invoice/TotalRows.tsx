@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import type { AmountRow } from '@/services/invoices/amounts-view';
 
 import { Text } from '../ui/Text';
+import { useTextLayout } from '../ui/useTextLayout';
 
 export function TotalRows({ rows }: { rows: readonly AmountRow[] }) {
+  const { isLargeText } = useTextLayout();
   return (
     <View className="gap-2 p-4">
       {rows.map(({ label, note, value, isEmphasized }, index) => {
@@ -13,7 +15,7 @@ export function TotalRows({ rows }: { rows: readonly AmountRow[] }) {
           : ({ variant: 'caption', tone: 'secondary' } as const);
         return (
           <View key={index} accessible className="flex-row flex-wrap gap-x-4">
-            <View className="shrink grow basis-24">
+            <View className={`shrink grow ${isLargeText ? '' : 'basis-24'}`}>
               <Text {...textProps}>{label}</Text>
               {!!note && <Text {...textProps}>{note}</Text>}
             </View>

@@ -10,6 +10,7 @@ import type { PaymentStatus } from '@/services/payments/payment.types';
 
 import { PromptDialog } from '../ui/PromptDialog';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { useTextLayout } from '../ui/useTextLayout';
 
 const STATUSES: readonly PaymentStatus[] = ['unpaid', 'partial', 'paid'];
 const EXAMPLE_CENTS = 15_050;
@@ -17,6 +18,7 @@ const EXAMPLE_CENTS = 15_050;
 /** Renders nothing when the invoice has nothing payable. */
 export function PaymentStatusSelector({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTextLayout();
   const { formatMoney, formatAmountInput } = useFormatters();
   const { setStatus, savePaidAmount } = usePaymentChanges(invoice);
   const [isPromptOpen, setIsPromptOpen] = useState(false);
@@ -44,6 +46,7 @@ export function PaymentStatusSelector({ invoice }: { invoice: InvoiceDetail }) {
   return (
     <>
       <SegmentedControl
+        isVertical={isLargeText}
         accessibilityLabel={t('payments.status')}
         options={STATUSES.map((value) => ({ value, label: t(`${labelGroup}.${value}`) }))}
         value={currentStatus}

@@ -48,6 +48,7 @@ export function PreferencesSection() {
           options={SORTS.map((value) => ({
             value,
             label: t(`documents.sort.orders.${value.field}.${value.order}`),
+            description: t(`documents.sort.fields.${value.field}`),
           }))}
           value={SORTS.find(
             ({ field, order }) => field === defaultSort.field && order === defaultSort.order,

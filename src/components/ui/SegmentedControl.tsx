@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value> {
   /** Also called for the selected option. */
   onChange: (value: Value) => void;
   accessibilityLabel: string;
+  /** One option a line, for labels that do not fit side by side. */
+  isVertical?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -20,6 +22,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   accessibilityLabel,
+  isVertical,
 }: SegmentedControlProps<Value>) {
   const selectedClass = useTheme().isDark ? 'bg-border-strong' : 'bg-surface';
 
@@ -27,7 +30,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       accessibilityLabel={accessibilityLabel}
-      className="flex-row flex-wrap rounded-control bg-surface-muted"
+      className={`rounded-control bg-surface-muted ${isVertical ? '' : 'flex-row flex-wrap'}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

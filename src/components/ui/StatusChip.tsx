@@ -15,13 +15,13 @@ export function StatusChip({ label, tone = 'neutral' }: StatusChipProps) {
 
   return (
     <View
-      className={`flex-row items-center gap-[5px] rounded-full px-[9px] py-[3px] ${containerClass}`}
+      className={`max-w-full flex-row items-center gap-[5px] rounded-full px-[9px] py-[3px] ${containerClass}`}
     >
       <View
         className="h-1.5 w-1.5 rounded-full"
         style={{ backgroundColor: colors[TONE_COLORS[contentTone]] }}
       />
-      <Text variant="label" tone={contentTone} maxFontSizeMultiplier={1.5}>
+      <Text variant="label" tone={contentTone} maxFontSizeMultiplier={1.5} className="shrink">
         {label}
       </Text>
     </View>

@@ -17,7 +17,7 @@ export const paymentsText: typeof english = {
   dueIn_one: 'Domani',
   dueIn_other: 'Tra {{count}} giorni',
   overdueBy_one: 'Scaduta ieri',
-  overdueBy_other: '{{count}} giorni di ritardo',
+  overdueBy_other: '{{count}} giorni fa',
   noDueDate: 'Senza scadenza',
   estimatedDueDate: 'Calcolata dalla data della fattura',
   statedDueDate: 'In fattura: {{date}}',

@@ -81,7 +81,7 @@ export const signatureText: typeof english = {
     'issuer-not-trusted': {
       title: 'Il certificatore non è nell’elenco di fiducia italiano',
       detail:
-        'Il certificato può essere estero, di prova o di un certificatore più recente dell’elenco.',
+        'Il certificato può essere estero, di prova o di un certificatore accreditato da poco.',
     },
     'issuer-not-active': {
       title: 'Il certificatore non era accreditato',
