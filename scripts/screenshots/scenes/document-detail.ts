@@ -62,4 +62,10 @@ defineScene('missing', {}, async ({ app, page, t, capture }) => {
   await app.navigate('DocumentDetail', { documentId: 1 });
   await page.getByText(t('documentDetail.missing.title')).waitFor();
   await capture();
+
+  await app.navigate('Tabs');
+  await app.runControl('failDatabaseReads');
+  await app.navigate('DocumentDetail', { documentId: 2 });
+  await page.getByText(t('common.loadFailed.title')).last().waitFor();
+  await capture('error');
 });

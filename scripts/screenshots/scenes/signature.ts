@@ -1,3 +1,4 @@
+import { buildCertificate } from '../../../dev/builders/certificate';
 import { buildEnvelope, type EnvelopeOptions } from '../../../dev/builders/envelope';
 import { buildInvoiceBytes } from '../../../dev/builders/invoice';
 import { defineScene } from '../define-scene';
@@ -25,4 +26,26 @@ defineScene('report', {}, async ({ app, page, t, capture }) => {
   }
   await app.scrollBy(600);
   await capture('countersigner');
+});
+
+async function buildXadesInvoice() {
+  const certificate = Buffer.from(await buildCertificate()).toString('base64');
+  const keyInfo = `<KeyInfo><X509Data><X509Certificate>${certificate}</X509Certificate></X509Data></KeyInfo>`;
+  const signature = `<Signature xmlns="http://www.w3.org/2000/09/xmldsig#">${keyInfo}</Signature>`;
+  const xml = new TextDecoder().decode(buildInvoiceBytes());
+  return new TextEncoder().encode(xml.replace('</p:FatturaElettronica>', `${signature}$&`));
+}
+
+defineScene('unverified', {}, async ({ app, page, t, capture }) => {
+  const name = 'IT04512870231_0419.xml';
+  await app.importFiles([{ name, bytes: await buildXadesInvoice() }]);
+  await app.navigate('SignatureReport', { documentId: await app.findDocumentId(name) });
+  await page.getByText(t('signature.problems.xades.detail')).waitFor();
+  await capture('xades');
+
+  await app.navigate('Tabs');
+  await app.runControl('failDatabaseReads');
+  await app.navigate('SignatureReport', { documentId: 999 });
+  await page.getByText(t('common.loadFailed.title')).last().waitFor();
+  await capture('error');
 });
