@@ -1,10 +1,8 @@
+import { joinTexts } from '@/lib/text';
+
 import { getChild, getText, type XmlElement } from '../xml/xml-element';
 import { readCode } from '../xml/xml-values';
 import type { Party } from './fatturapa.types';
-
-function joinParts(parts: (string | null)[], separator: string): string | null {
-  return parts.filter(Boolean).join(separator) || null;
-}
 
 function readVatId(identifiers: XmlElement | null): string | null {
   const code = readCode(identifiers, 'IdFiscaleIVA', 'IdCodice');
@@ -16,14 +14,14 @@ function readVatId(identifiers: XmlElement | null): string | null {
 
 function readName(names: XmlElement | null): string {
   const personalNames = [getText(names, 'Nome'), getText(names, 'Cognome')];
-  return getText(names, 'Denominazione') ?? joinParts(personalNames, ' ') ?? '';
+  return getText(names, 'Denominazione') ?? joinTexts(personalNames, ' ');
 }
 
 function readAddress(office: XmlElement | null): string | null {
   const province = getText(office, 'Provincia');
   const street = [getText(office, 'Indirizzo'), getText(office, 'NumeroCivico')];
   const town = [getText(office, 'CAP'), getText(office, 'Comune'), province && `(${province})`];
-  return joinParts([joinParts(street, ' '), joinParts(town, ' ')], ', ');
+  return joinTexts([joinTexts(street, ' '), joinTexts(town, ' ')], ', ') || null;
 }
 
 /** Reads `CedentePrestatore` or `CessionarioCommittente`, in the ordinary or the simplified form. */

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { isPresent, removeDuplicates } from '@/lib/arrays';
 import type { Formatters } from '@/lib/format';
+import { joinTexts } from '@/lib/text';
 import type { SignatureReport, SignerReport, SignerStatus } from '@/parsers/cades/cades.types';
 import { getStatusOfProblems, getWorstStatus } from '@/parsers/cades/signature-status';
 
@@ -128,7 +129,7 @@ export function buildSignatureView(
     .find((problem) => getStatusOfProblems([problem]) === status);
   const directSigners = layers.flatMap((layer) => layer.signers);
   const names = removeDuplicates(directSigners.map(({ certificate }) => certificate?.commonName));
-  const nameList = names.filter(Boolean).join(', ');
+  const nameList = joinTexts(names, ', ');
 
   const signers = layers.flatMap((layer) =>
     layer.signers.flatMap((signer) => {
