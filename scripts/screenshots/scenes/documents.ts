@@ -22,7 +22,7 @@ defineScene('list', { documents: 'samples' }, async ({ app, page, t, capture }) 
   await app.scrollBy(-300);
 
   await page.getByRole('button', { name: `${t('documents.summary.toPay')},` }).click();
-  await page.getByTestId('result-line').last().getByText('·').waitFor();
+  await page.getByTestId('result-line').last().getByText(/^\d+ /).first().waitFor();
   await capture('to-pay');
 });
 

@@ -112,20 +112,25 @@ export function DocumentRow({
         </View>
         <View className="flex-row items-center gap-x-2">
           <View
-            className={`min-h-[22px] flex-1 flex-row items-center ${isLargeText ? 'flex-wrap gap-x-3' : 'gap-x-1'}`}
+            className={`min-h-[22px] flex-1 flex-row items-center gap-x-1 ${isLargeText ? 'flex-wrap' : ''}`}
           >
             {!!subtitle && (
-              <HighlightedText
-                variant="caption"
-                tone="secondary"
-                numberOfLines={1}
-                className="shrink"
-                text={subtitle}
-                ranges={highlights?.subtitle ?? []}
-              />
+              <View className="shrink flex-row gap-x-1">
+                <HighlightedText
+                  variant="caption"
+                  tone="secondary"
+                  numberOfLines={1}
+                  className="shrink"
+                  text={subtitle}
+                  ranges={highlights?.subtitle ?? []}
+                />
+                <Text variant="caption" tone="secondary">
+                  ·
+                </Text>
+              </View>
             )}
             <Text variant="caption" tone="secondary" className="shrink-0">
-              {subtitle && !isLargeText ? `· ${dateLabel}` : dateLabel}
+              {dateLabel}
             </Text>
             {badge && <Icon {...badge} size={14} />}
           </View>

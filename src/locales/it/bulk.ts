@@ -24,8 +24,8 @@ export const bulkText: typeof english = {
   skipped_other: '{{formattedCount}} documenti non hanno un PDF e sono stati esclusi',
   paidUpTo: {
     title: 'Segna come pagate fino a una data',
-    overdueCount_one: '{{formattedCount}} fattura risulta scaduta',
-    overdueCount_other: '{{formattedCount}} fatture risultano scadute',
+    overdueCount_one: '{{formattedCount}} fattura scaduta',
+    overdueCount_other: '{{formattedCount}} fatture scadute',
     date: 'Fino al giorno (incluso)',
     explanation:
       'Vale per tutte le fatture di questo elenco, anche quelle emesse. Le rate successive restano da saldare. Se manca la scadenza, conta la data del documento.',
