@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProGate } from '@/hooks/pro/useProGate';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
@@ -17,7 +16,6 @@ export const MIN_OVERDUE_COUNT = 5;
 /** Renders nothing unless many of the documents are past due. */
 export function MarkPaidUpToRow({ documentIds }: { documentIds: readonly number[] }) {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   const { bulkService } = useServices();
   const { isPro, withPro } = useProGate();
   const today = useToday();
@@ -37,7 +35,6 @@ export function MarkPaidUpToRow({ documentIds }: { documentIds: readonly number[
           title={t('bulk.paidUpTo.title')}
           subtitle={t('bulk.paidUpTo.overdueCount', {
             count: overdueCount,
-            formattedCount: formatInteger(overdueCount),
           })}
           isProLocked={!isPro}
           hasChevron={isPro}

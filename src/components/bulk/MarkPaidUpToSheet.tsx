@@ -21,7 +21,7 @@ interface MarkPaidUpToSheetProps {
 
 export function MarkPaidUpToSheet({ documentIds, isOpen, onClose }: MarkPaidUpToSheetProps) {
   const { t } = useTranslation();
-  const { formatDate, formatInteger } = useFormatters();
+  const { formatDate } = useFormatters();
   const { bulkService } = useServices();
   const yesterday = addCalendarDays(useToday(), -1);
   const [date, setDate] = useState(yesterday);
@@ -39,7 +39,7 @@ export function MarkPaidUpToSheet({ documentIds, isOpen, onClose }: MarkPaidUpTo
     });
 
   const submitLabel = dueCount
-    ? t('bulk.paidUpTo.submit', { count: dueCount, formattedCount: formatInteger(dueCount) })
+    ? t('bulk.paidUpTo.submit', { count: dueCount })
     : t('bulk.mark.paid');
 
   return (

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { DocumentQuery } from '@/services/search/search.types';
 import { clearSelection, selectDocuments, useSelectionStore } from '@/store/selection.store';
@@ -12,7 +11,6 @@ import { useToast } from '../ui/useToast';
 
 export function SelectionHeader({ query }: { query: DocumentQuery }) {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   const { searchService } = useServices();
   const showToast = useToast();
   const selectedCount = useSelectionStore((state) => state.selectedIds.size);
@@ -28,7 +26,6 @@ export function SelectionHeader({ query }: { query: DocumentQuery }) {
     <ScreenHeader
       title={t('bulk.selectedCount', {
         count: selectedCount,
-        formattedCount: formatInteger(selectedCount),
       })}
       onClose={clearSelection}
       action={

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { IsoDate } from '@/lib/dates';
+import { joinTexts } from '@/lib/text';
 import type { DayCounts } from '@/services/deadlines/deadline.types';
-import { joinTexts } from '@/services/invoices/view-text';
 
 import { Text } from '../ui/Text';
 import { darkTheme, lightTheme } from '../ui/themes';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { IsoDate } from '@/lib/dates';
+import { joinTexts } from '@/lib/text';
 import type { Deadline } from '@/services/deadlines/deadline.types';
-import { joinTexts } from '@/services/invoices/view-text';
 
 import { getDueStatus } from '../payments/due-status';
 import { CheckCircle } from '../ui/CheckCircle';

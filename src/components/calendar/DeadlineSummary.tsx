@@ -4,8 +4,8 @@ import { useSetDeadlineDone } from '@/hooks/calendar/useSetDeadlineDone';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
+import { joinTexts } from '@/lib/text';
 import type { Deadline } from '@/services/deadlines/deadline.types';
-import { joinTexts } from '@/services/invoices/view-text';
 
 import { getDueStatus } from '../payments/due-status';
 import { Amount } from '../ui/Amount';

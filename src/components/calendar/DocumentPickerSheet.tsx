@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDebouncedValue } from '@/hooks/documents/useDebouncedValue';
 import { useDocumentList } from '@/hooks/documents/useDocumentList';
-import type { DocumentSort } from '@/services/search/search.types';
+import { NEWEST_FIRST } from '@/services/search/search.types';
 
 import { DocumentRow } from '../documents/DocumentRow';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,7 +15,6 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 const SEARCH_DELAY_MS = 150;
-const NEWEST_FIRST: DocumentSort = { field: 'date', order: 'descending' };
 
 function DocumentOptions({ onSelect }: { onSelect: (documentId: number) => void }) {
   const { t } = useTranslation();

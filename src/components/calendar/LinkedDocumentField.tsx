@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { DeadlineFormControl } from '@/hooks/calendar/useDeadlineForm';
 import { useLinkedDocument } from '@/hooks/calendar/useLinkedDocument';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
-import { joinTexts } from '@/services/invoices/view-text';
+import { joinTexts } from '@/lib/text';
 
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '@/lib/format';
+import { joinTexts } from '@/lib/text';
 import type { Deadline } from '@/services/deadlines/deadline.types';
 import { REMINDER_CHOICES, toReminderDayCount } from '@/services/deadlines/reminder-rules';
-import { joinTexts } from '@/services/invoices/view-text';
 
 export function buildDeadlineView(deadline: Deadline, t: TFunction, { formatMoney }: Formatters) {
   const { amountCents, currency, instalment, isDone } = deadline;

@@ -5,7 +5,6 @@ import { useFilterForm } from '@/hooks/documents/useFilterForm';
 import { useCounterpartyName } from '@/hooks/documents/useFilterOptions';
 import { useResultTotals } from '@/hooks/documents/useResultTotals';
 import { useIsPro } from '@/hooks/pro/useProGate';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { DocumentCriteria } from '@/services/search/search.types';
 import { changeDocumentQuery } from '@/store/document-query.store';
@@ -28,13 +27,10 @@ const SIGNATURE_STATUSES = ['valid', 'invalid', 'indeterminate', 'not-checked', 
 
 function ShowResultsButton(props: { criteria: DocumentCriteria; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   const { data, isError } = useResultTotals(props.criteria);
   const count = isError ? undefined : data?.documentCount;
   const label =
-    count === undefined
-      ? t('documents.filters.apply')
-      : t('documents.filters.show', { count, formattedCount: formatInteger(count) });
+    count === undefined ? t('documents.filters.apply') : t('documents.filters.show', { count });
   return <Button label={label} onPress={props.onPress} />;
 }
 

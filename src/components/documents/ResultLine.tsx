@@ -12,7 +12,7 @@ import { useTextLayout } from '../ui/useTextLayout';
 
 export function ResultLine({ query }: { query: DocumentQuery }) {
   const { t } = useTranslation();
-  const { formatInteger, formatMoney } = useFormatters();
+  const { formatMoney } = useFormatters();
   const { isNarrow } = useTextLayout();
   const { data, isError, refetch } = useResultTotals(query);
   const totals = isError ? undefined : data;
@@ -22,7 +22,6 @@ export function ResultLine({ query }: { query: DocumentQuery }) {
     totals &&
     t('documents.results.count', {
       count: totals.documentCount,
-      formattedCount: formatInteger(totals.documentCount),
     });
   // With little room, the sort order would push the sum onto a second line.
   const title =

@@ -6,6 +6,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
 import { useServices } from '@/hooks/useServices';
+import { joinTexts } from '@/lib/text';
 import type { MailFailure } from '@/services/mail/mail.types';
 
 import { IconTile } from '../ui/IconTile';
@@ -47,7 +48,7 @@ export function MailFailureList({ accountId }: { accountId: string }) {
             leading={<IconTile icon="alert-circle" tone="danger" />}
             title={subject ?? t('mail.failures.noSubject')}
             titleLineCount={2}
-            subtitle={[fileName, describeFailure(reason)].filter(Boolean).join('\n')}
+            subtitle={joinTexts([fileName, describeFailure(reason)], '\n')}
             hasChevron={documentId !== null}
             onPress={
               documentId === null

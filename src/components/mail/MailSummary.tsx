@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 
 import { QueryBoundary } from '../ui/QueryBoundary';
@@ -11,7 +10,6 @@ import { Text } from '../ui/Text';
 
 export function MailSummary() {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   const { mailAccountService } = useServices();
   const query = useQuery({
     queryKey: ['synced-email-count'],
@@ -27,9 +25,7 @@ export function MailSummary() {
     <QueryBoundary query={query} skeleton={skeleton}>
       {(count) => (
         <SummaryCard overline={t('mail.summary.overline')}>
-          <Text variant="display">
-            {t('mail.summary.emailCount', { count, formattedCount: formatInteger(count) })}
-          </Text>
+          <Text variant="display">{t('mail.summary.emailCount', { count })}</Text>
           <Text variant="caption" tone="secondary">
             {t('mail.summary.note')}
           </Text>

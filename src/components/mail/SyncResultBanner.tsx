@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinTexts } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { MailSyncRun } from '@/services/mail/mail.types';
 
@@ -26,7 +27,7 @@ export function SyncResultBanner({ run }: { run: MailSyncRun }) {
     <Banner
       tone={isCompleted ? completedTone : 'neutral'}
       title={t(isCompleted ? 'mail.sync.completed' : 'mail.sync.stopped')}
-      message={sentences.filter(Boolean).join('\n')}
+      message={joinTexts(sentences, '\n')}
       action={
         hasNewDocuments ? { label: t('mail.showDocuments'), onPress: showDocuments } : undefined
       }

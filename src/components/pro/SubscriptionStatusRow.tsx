@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import { isPresent } from '@/lib/arrays';
 import { toIsoDate } from '@/lib/dates';
+import { joinTexts } from '@/lib/text';
 
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -31,7 +31,7 @@ export function SubscriptionStatusRow({ title }: { title: string }) {
     <ListRow
       leading={<IconTile icon="checkmark-circle" tone="success" />}
       title={title}
-      subtitle={[t(`pro.subscription.plan.${plan}`), describePeriod()].filter(isPresent).join('\n')}
+      subtitle={joinTexts([t(`pro.subscription.plan.${plan}`), describePeriod()], '\n')}
     />
   );
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProGate } from '@/hooks/pro/useProGate';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
 import { useServices } from '@/hooks/useServices';
 import { findTagNameProblem, MAX_TAG_NAME_LENGTH } from '@/services/tags/tag-rules';
@@ -22,7 +21,6 @@ interface TagActionsProps {
 /** The sheet that renames or deletes `tag`, with the dialogs that follow it. */
 export function TagActions({ tag, otherTags, isOpen, onClose }: TagActionsProps) {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   const { tagService } = useServices();
   const { isPro, withPro } = useProGate();
   const confirm = useConfirm();
@@ -30,10 +28,9 @@ export function TagActions({ tag, otherTags, isOpen, onClose }: TagActionsProps)
 
   const { mutate: confirmDeletion } = useSaveMutation(async () => {
     const count = tag.documentCount;
-    const formattedCount = formatInteger(count);
     const isConfirmed = await confirm({
       title: t('tags.deletion.title', { name: tag.name }),
-      message: count > 0 ? t('tags.deletion.message', { count, formattedCount }) : undefined,
+      message: count > 0 ? t('tags.deletion.message', { count }) : undefined,
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

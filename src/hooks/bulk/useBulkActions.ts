@@ -10,14 +10,12 @@ import { clearSelection, useSelectionStore } from '@/store/selection.store';
 import { useCancellableExport } from '../exports/useCancellableExport';
 import { useTagChanges } from '../tags/useTagChanges';
 import { useDeleteDocuments } from '../useDeleteDocuments';
-import { useFormatters } from '../useFormatters';
 import { useServices } from '../useServices';
 import { useUndoableChange } from './useUndoableChange';
 
 /** The actions on the selected documents. The selection ends when one succeeds. */
 export function useBulkActions() {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   const { bulkService, exportService } = useServices();
   const showToast = useToast();
   const selectedIds = useSelectionStore((state) => state.selectedIds);
@@ -35,8 +33,7 @@ export function useBulkActions() {
     const { sharedCount, skippedCount } = await exportService.sharePdfs(documentIds, options);
     if (options.signal?.aborted) return;
     if (skippedCount > 0) {
-      const formattedCount = formatInteger(skippedCount);
-      showToast(t('bulk.skipped', { count: skippedCount, formattedCount }));
+      showToast(t('bulk.skipped', { count: skippedCount }));
     }
     if (sharedCount > 0) clearSelection();
   }

@@ -7,18 +7,16 @@ import type { ProgressListener } from '@/lib/progress';
 import type { UndoableChange } from '@/services/bulk/bulk.types';
 import { ProRequiredError } from '@/services/pro/entitlement.service';
 
-import { useFormatters } from '../useFormatters';
 import { useSaveMutation } from '../useSaveMutation';
 
 interface ChangeRequest {
   apply: (onProgress: ProgressListener) => Promise<UndoableChange>;
-  describeResult: (counts: { count: number; formattedCount: string }) => string;
+  describeResult: (counts: { count: number }) => string;
 }
 
 /** Runs a change to documents, then reports it in a toast that offers Undo. */
 export function useUndoableChange(onSuccess?: () => void) {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   const showToast = useToast();
   const [progress, setProgress] = useState(0);
 
@@ -37,7 +35,7 @@ export function useUndoableChange(onSuccess?: () => void) {
         showToast(t('bulk.nothingChanged'));
       } else {
         const undoAction = { label: t('common.undo'), onPress: () => undoChange(change) };
-        showToast(describeResult({ count, formattedCount: formatInteger(count) }), undoAction);
+        showToast(describeResult({ count }), undoAction);
       }
       onSuccess?.();
     },

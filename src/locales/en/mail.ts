@@ -22,7 +22,7 @@ export const mailText = {
   summary: {
     overline: 'Imported from your mailboxes',
     emailCount_one: '1 email',
-    emailCount_other: '{{formattedCount}} emails',
+    emailCount_other: '{{count}} emails',
     note: 'This phone connects directly to your server. No message is changed or marked as read.',
   },
   account: {

@@ -25,7 +25,7 @@ export const mailText: typeof english = {
   summary: {
     overline: 'Importate dalle tue caselle',
     emailCount_one: '1 email',
-    emailCount_other: '{{formattedCount}} email',
+    emailCount_other: '{{count}} email',
     note: 'Il telefono si collega direttamente alle caselle, senza modificare i messaggi né segnarli come letti.',
   },
   account: {
