@@ -11,7 +11,7 @@ const describeParty = ({ name, vatId, taxCode }: Party) => ({ name, vatId, taxCo
 async function describeInvoice({ invoiceService }: Services, { id }: StoredDocument) {
   const invoice = await invoiceService.getInvoice(id);
   if (!invoice) return null;
-  const { content, document, ledger } = invoice;
+  const { content, document, paymentRecord } = invoice;
   const lines = await invoiceService.listLines(id);
   return {
     documentType: content.documentType,
@@ -24,7 +24,7 @@ async function describeInvoice({ invoiceService }: Services, { id }: StoredDocum
     taxable: toDecimalString(content.amounts.taxableCents),
     vat: toDecimalString(content.amounts.vatCents),
     total: toDecimalString(content.amounts.totalCents),
-    payable: toDecimalString(ledger.payableCents),
+    payable: toDecimalString(paymentRecord.payableCents),
     lineCount: invoice.lineCount,
     descriptions: lines.map(({ description }) => description),
     attachmentCount: content.attachments.length,
@@ -34,7 +34,7 @@ async function describeInvoice({ invoiceService }: Services, { id }: StoredDocum
       amount: toDecimalString(amountCents),
       iban,
     })),
-    deadlines: ledger.instalments.map(({ dueDate }) => dueDate).filter(isPresent),
+    deadlines: paymentRecord.instalments.map(({ dueDate }) => dueDate).filter(isPresent),
     warnings: invoice.warnings,
     signatureStatus: document.signatureStatus,
   };

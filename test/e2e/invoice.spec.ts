@@ -28,9 +28,7 @@ test('draws only the visible lines of a 5,000-line invoice', async ({ openApp, p
   await app.importFiles([{ name: 'invoice.xml', bytes: buildInvoiceBytes({ lines }) }]);
   await page.getByTestId('document-row').click();
 
-  await page
-    .getByRole('button', { name: app.t('invoice.showAllLines', { formattedCount: '5,000' }) })
-    .click();
+  await page.getByRole('button', { name: app.t('invoice.showAllLines', { count: 5000 }) }).click();
   await expect(page.getByText('Article 11', { exact: true })).toBeAttached();
   expect(await page.getByText(/^Article \d+$/).count()).toBeLessThan(100);
 

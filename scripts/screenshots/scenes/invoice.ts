@@ -144,9 +144,9 @@ defineScene('stress', { documents: 'stress' }, async (scene) => {
   await capture('items');
   await pressButton(scene, t('common.back'));
   await openInvoice(scene, 'S0002');
-  await pressButton(scene, t('invoice.showAllLines', { formattedCount: '300' }));
+  await pressButton(scene, t('invoice.showAllLines', { count: 300 }));
   await page
-    .getByText(t('invoice.lineCount', { count: 300, formattedCount: '300' }))
+    .getByText(t('invoice.lineCount', { count: 300 }))
     .last()
     .waitFor();
   await capture('lines');

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { joinTexts } from '@/lib/text';
 import type { ContactBalance } from '@/services/contacts/contact.types';
 import type { Overview } from '@/services/overview/overview.types';
 
@@ -32,7 +33,7 @@ export function ContactBalanceCard({ balance, months = [] }: ContactBalanceCardP
     return {
       key: month,
       bars: [{ value: totalCents, tone: isOpen ? 'warning' : 'success' }],
-      accessibilityLabel: labels.filter(Boolean).join(', '),
+      accessibilityLabel: joinTexts(labels, ', '),
     };
   });
   const [firstMonth, lastMonth] = [months[0], months.at(-1)];

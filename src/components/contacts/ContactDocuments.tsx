@@ -4,6 +4,7 @@ import { useDocumentList } from '@/hooks/documents/useDocumentList';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ContactSummary } from '@/services/contacts/contact.types';
+import { NEWEST_FIRST } from '@/services/search/search.types';
 
 import { DocumentRow } from '../documents/DocumentRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -14,7 +15,6 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { countDocuments } from './contact-view';
 
 const VISIBLE_DOCUMENT_COUNT = 5;
-const NEWEST_FIRST = { field: 'date', order: 'descending' } as const;
 
 export function ContactDocuments({ contact }: { contact: ContactSummary }) {
   const { t } = useTranslation();

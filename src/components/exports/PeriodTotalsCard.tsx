@@ -3,11 +3,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Period } from '@/lib/periods';
-import {
-  countInvoices,
-  formatInvoiceCount,
-  formatPeriodDates,
-} from '@/services/exports/accountant/totals-view';
+import { countInvoices, formatPeriodDates } from '@/services/exports/accountant/totals-view';
 import type { GroupTotals } from '@/services/exports/accountant/accountant.types';
 
 import { Divider } from '../ui/Divider';
@@ -25,7 +21,9 @@ export function PeriodTotalsCard({ period, groupTotals }: PeriodTotalsCardProps)
 
   return (
     <SummaryCard overline={formatPeriodDates(period, formatters)}>
-      <Text variant="title">{formatInvoiceCount(countInvoices(groupTotals), t, formatters)}</Text>
+      <Text variant="title">
+        {t('exports.accountant.invoiceCount', { count: countInvoices(groupTotals) })}
+      </Text>
       <Divider className="my-2" />
       {groupTotals.map(({ group, currency, invoiceCount, totalCents }) => (
         <View

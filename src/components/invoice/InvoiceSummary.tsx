@@ -14,15 +14,15 @@ import type { SummaryFigure } from '../ui/SummaryFigures';
 import { Text } from '../ui/Text';
 
 function listPaymentFigures(
-  { document, ledger, content }: InvoiceDetail,
+  { document, paymentRecord, content }: InvoiceDetail,
   today: IsoDate,
   t: TFunction,
   { formatDate, formatMoney }: Formatters,
 ): SummaryFigure[] {
   const { paymentStatus, dueDate, openCents } = document;
-  const isCredit = ledger.balance === 'credit';
+  const isCredit = paymentRecord.balance === 'credit';
   const statusLabel = t('payments.figures.status');
-  if (ledger.payableCents === 0) {
+  if (paymentRecord.payableCents === 0) {
     return [{ label: statusLabel, value: t('payments.figures.nothingPayable') }];
   }
   if (paymentStatus === 'paid') {
@@ -34,12 +34,12 @@ function listPaymentFigures(
   if (dueDate) {
     const dueStatus = getDueStatus(dueDate, today, t);
     figures.push({
-      label: t(`payments.figures.${ledger.instalments.length > 1 ? 'nextDue' : 'due'}`),
+      label: t(`payments.figures.${paymentRecord.instalments.length > 1 ? 'nextDue' : 'due'}`),
       value: dueStatus?.label ?? formatDate(dueDate),
       tone: dueStatus?.tone,
     });
   }
-  if (openCents !== ledger.totalCents || !dueDate) {
+  if (openCents !== paymentRecord.totalCents || !dueDate) {
     const debitKey = document.direction === 'issued' ? 'issued' : 'received';
     figures.push({
       label: t(`payments.figures.${isCredit ? 'credit' : debitKey}`),
@@ -53,13 +53,13 @@ export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const today = useToday();
-  const { document, content, ledger } = invoice;
+  const { document, content, paymentRecord } = invoice;
   const dateFigure = { label: t('invoice.date'), value: formatters.formatDate(content.date) };
 
   return (
     <SummaryCard figures={[dateFigure, ...listPaymentFigures(invoice, today, t, formatters)]}>
       <Text variant="subheading">{document.title}</Text>
-      <Amount cents={ledger.totalCents} currency={content.currency} />
+      <Amount cents={paymentRecord.totalCents} currency={content.currency} />
     </SummaryCard>
   );
 }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/hooks/useFormatters';
+import { joinTexts } from '@/lib/text';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { findOnlyOrdinaryVatRow } from '@/services/invoices/amounts-view';
 import type { InvoiceView } from '@/services/invoices/invoice-view';
 import type { LoadedInvoice } from '@/services/invoices/load-invoice';
-import { joinTexts } from '@/services/invoices/view-text';
 
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -18,14 +17,13 @@ export function ItemsSection({ invoice, view }: { invoice: LoadedInvoice; view: 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { document, content, firstLines, lineCount } = invoice;
-  const formattedCount = useFormatters().formatInteger(lineCount);
   const vatRows = findOnlyOrdinaryVatRow(content) ? [] : view.vatSummary;
 
   return (
     <>
       <SectionHeader
         title={t('invoice.items')}
-        detail={t('invoice.lineCount', { count: lineCount, formattedCount })}
+        detail={t('invoice.lineCount', { count: lineCount })}
       />
       <ListGroup>
         {firstLines.map((line, index) => (
@@ -33,7 +31,7 @@ export function ItemsSection({ invoice, view }: { invoice: LoadedInvoice; view: 
         ))}
         {lineCount > firstLines.length && (
           <ListRow
-            title={t('invoice.showAllLines', { formattedCount })}
+            title={t('invoice.showAllLines', { count: lineCount })}
             hasChevron
             onPress={() =>
               navigation.navigate('InvoiceLines', {

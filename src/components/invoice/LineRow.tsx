@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { joinTexts } from '@/lib/text';
 import type { InvoiceLine } from '@/parsers/fatturapa/fatturapa.types';
 import { buildLineView } from '@/services/invoices/invoice-view';
-import { joinTexts } from '@/services/invoices/view-text';
 
 import { Text } from '../ui/Text';
 import { useTextLayout } from '../ui/useTextLayout';

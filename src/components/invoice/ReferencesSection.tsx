@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/hooks/useFormatters';
 import type { InvoiceView } from '@/services/invoices/invoice-view';
 
 import { KeyValueRow } from '../ui/KeyValueRow';
@@ -13,7 +12,6 @@ const COLLAPSED_ROW_COUNT = 5;
 
 export function ReferencesSection({ references }: Pick<InvoiceView, 'references'>) {
   const { t } = useTranslation();
-  const formattedCount = useFormatters().formatInteger(references.length);
   const [isExpanded, setIsExpanded] = useState(false);
   const rows = isExpanded ? references : references.slice(0, COLLAPSED_ROW_COUNT);
 
@@ -24,7 +22,7 @@ export function ReferencesSection({ references }: Pick<InvoiceView, 'references'
       ))}
       {rows.length < references.length && (
         <ListRow
-          title={t('invoice.showAllReferences', { formattedCount })}
+          title={t('invoice.showAllReferences', { count: references.length })}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
+import { joinTexts } from '@/lib/text';
 import { describeReasons, isRejection } from '@/services/invoices/sdi-rejection';
-import { joinTexts } from '@/services/invoices/view-text';
 import type { SdiHistoryEntry } from '@/services/sdi/sdi.repository';
 
 import { IconTile } from '../ui/IconTile';

@@ -3,11 +3,8 @@ import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { getPeriod, type Period } from '@/lib/periods';
-import {
-  INVOICE_DIRECTIONS,
-  type InvoiceDirection,
-  type Overview,
-} from '@/services/overview/overview.types';
+import { INVOICE_DIRECTIONS, type InvoiceDirection } from '@/services/invoices/invoice.types';
+import type { Overview } from '@/services/overview/overview.types';
 
 import { BarChart, type ChartColumn } from '../ui/BarChart';
 import { SummaryCard } from '../ui/SummaryCard';

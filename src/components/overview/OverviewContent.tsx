@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatPeriod, getPeriodRange, type Period } from '@/lib/periods';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type {
-  CounterpartyTotal,
-  InvoiceDirection,
-  Overview,
-} from '@/services/overview/overview.types';
+import type { InvoiceDirection } from '@/services/invoices/invoice.types';
+import type { CounterpartyTotal, Overview } from '@/services/overview/overview.types';
 
 import { ShortDisclaimer } from '../legal/ShortDisclaimer';
 import { Chip } from '../ui/Chip';

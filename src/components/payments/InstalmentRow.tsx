@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { IsoDate } from '@/lib/dates';
-import { joinTexts } from '@/services/invoices/view-text';
+import { joinTexts } from '@/lib/text';
 import type { Instalment } from '@/services/payments/payment.types';
 
 import { CheckMark } from '../ui/CheckMark';

@@ -5,8 +5,8 @@ import { useIbanActions } from '@/hooks/invoice/useIbanActions';
 import { usePaymentChanges } from '@/hooks/invoice/usePaymentChanges';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { joinTexts } from '@/lib/text';
 import type { InvoiceDetail } from '@/services/invoices/invoice.types';
-import { joinTexts } from '@/services/invoices/view-text';
 import type { WarningView } from '@/services/invoices/warning-view';
 import type { Transfer } from '@/services/payments/transfer';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useIbanActions } from '@/hooks/invoice/useIbanActions';
 import { usePaymentChanges } from '@/hooks/invoice/usePaymentChanges';
 import { useToday } from '@/hooks/useToday';
+import { joinTexts } from '@/lib/text';
 import { getPaymentHandling } from '@/parsers/fatturapa/payment-methods';
 import type { InvoiceView } from '@/services/invoices/invoice-view';
 import type { InvoiceDetail } from '@/services/invoices/invoice.types';
-import { joinTexts } from '@/services/invoices/view-text';
 import { isInstalmentPaid, sortByDueDate } from '@/services/payments/payment-rules';
 
 import { Banner } from '../ui/Banner';
@@ -18,9 +18,9 @@ import { IbanWarnings } from './IbanWarnings';
 import { InstalmentRow } from './InstalmentRow';
 
 /** Returns the key of the text that says why no transfer is offered, if there is a reason. */
-function getExplanationKey({ document, content, ledger }: InvoiceDetail) {
-  if (ledger.balance === 'self-invoice') return 'payments.selfInvoice';
-  if (ledger.balance === 'credit') return 'payments.credit';
+function getExplanationKey({ document, content, paymentRecord }: InvoiceDetail) {
+  if (paymentRecord.balance === 'self-invoice') return 'payments.selfInvoice';
+  if (paymentRecord.balance === 'credit') return 'payments.credit';
   if (content.payments.length === 0) return 'payments.noPaymentData';
   const handlings = content.payments.map(({ method }) => getPaymentHandling(method));
   if (document.direction !== 'received' || handlings.includes('transfer')) return null;
@@ -38,7 +38,7 @@ export function PaymentSection({ invoice, payment }: PaymentSectionProps) {
   const today = useToday();
   const { setInstalmentPaid } = usePaymentChanges(invoice);
   const { confirmIban, copyIban } = useIbanActions(invoice);
-  const { content, ledger } = invoice;
+  const { content, paymentRecord } = invoice;
   const { methods, accounts, terms } = payment;
   const explanationKey = getExplanationKey(invoice);
   const describeTerm = (index: number) =>
@@ -53,8 +53,8 @@ export function PaymentSection({ invoice, payment }: PaymentSectionProps) {
         {accounts.map((account, index) => (
           <BankAccountRow key={index} account={account} onCopy={copyIban} />
         ))}
-        {ledger.balance === 'debit'
-          ? sortByDueDate(ledger.instalments).map((instalment) => (
+        {paymentRecord.balance === 'debit'
+          ? sortByDueDate(paymentRecord.instalments).map((instalment) => (
               <InstalmentRow
                 key={instalment.index}
                 instalment={instalment}
@@ -62,7 +62,7 @@ export function PaymentSection({ invoice, payment }: PaymentSectionProps) {
                 note={describeTerm(instalment.index)}
                 currency={content.currency}
                 today={today}
-                isPaid={isInstalmentPaid(ledger, instalment)}
+                isPaid={isInstalmentPaid(paymentRecord, instalment)}
                 onChange={(isPaid) => setInstalmentPaid(instalment.index, isPaid)}
               />
             ))

@@ -22,14 +22,17 @@ export function PaymentStatusSelector({ invoice }: { invoice: InvoiceDetail }) {
   const { formatMoney, formatAmountInput } = useFormatters();
   const { setStatus, savePaidAmount } = usePaymentChanges(invoice);
   const [isPromptOpen, setIsPromptOpen] = useState(false);
-  const { ledger, content } = invoice;
-  const currentStatus = getPaymentStatus(ledger);
-  if (currentStatus === null || ledger.payableCents === 0) return null;
+  const { paymentRecord, content } = invoice;
+  const currentStatus = getPaymentStatus(paymentRecord);
+  if (currentStatus === null || paymentRecord.payableCents === 0) return null;
 
-  const isCredit = ledger.balance === 'credit';
+  const isCredit = paymentRecord.balance === 'credit';
   const labelGroup = isCredit ? 'payments.creditStatus' : 'common.paymentStatus';
-  const amount = formatMoney(Math.abs(ledger.payableCents), content.currency);
-  const maxCents = Math.max(Math.abs(ledger.payableCents), Math.abs(ledger.totalCents));
+  const amount = formatMoney(Math.abs(paymentRecord.payableCents), content.currency);
+  const maxCents = Math.max(
+    Math.abs(paymentRecord.payableCents),
+    Math.abs(paymentRecord.totalCents),
+  );
   const readCents = (text: string) => parseAmountInput(text) ?? 0;
 
   function validateAmount(text: string) {
@@ -59,7 +62,7 @@ export function PaymentStatusSelector({ invoice }: { invoice: InvoiceDetail }) {
         message={t('payments.amountPrompt.message', { amount })}
         label={t('payments.amountPrompt.label')}
         keyboardType="decimal-pad"
-        initialValue={currentStatus === 'partial' ? formatAmountInput(ledger.paidCents) : ''}
+        initialValue={currentStatus === 'partial' ? formatAmountInput(paymentRecord.paidCents) : ''}
         validate={validateAmount}
         onSubmit={(text) => savePaidAmount(readCents(text))}
       />

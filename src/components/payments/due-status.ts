@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { countDaysBetween, type IsoDate } from '@/lib/dates';
-
-const DUE_SOON_DAY_COUNT = 7;
+import { DUE_SOON_DAY_COUNT } from '@/services/search/open-figures';
 
 /** Returns the words for an open due date that is past or near, or null for a later one. */
 export function getDueStatus(dueDate: IsoDate, today: IsoDate, t: TFunction) {

@@ -8,13 +8,13 @@ import { useFormatters } from '../useFormatters';
 import { useSaveMutation } from '../useSaveMutation';
 import { usePlatform, useServices } from '../useServices';
 
-export function usePaymentChanges({ ledger, content }: InvoiceDetail) {
+export function usePaymentChanges({ paymentRecord, content }: InvoiceDetail) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { paymentService } = useServices();
   const { device } = usePlatform();
   const showToast = useToast();
-  const { invoiceId } = ledger;
+  const { invoiceId } = paymentRecord;
   const playHaptic = (isPaid: boolean) => device.playHaptic(isPaid ? 'success' : 'selection');
 
   const restoration = useSaveMutation(paymentService.restorePaidAmounts);
@@ -23,11 +23,11 @@ export function usePaymentChanges({ ledger, content }: InvoiceDetail) {
     await paymentService.setPaymentStatus([invoiceId], status);
     playHaptic(status === 'paid');
     // A partial amount is the only state that another tap on the selector cannot bring back.
-    if (getPaymentStatus(ledger) !== 'partial') return;
-    const amount = formatMoney(ledger.paidCents, content.currency);
+    if (getPaymentStatus(paymentRecord) !== 'partial') return;
+    const amount = formatMoney(paymentRecord.paidCents, content.currency);
     showToast(t('payments.partialAmountReplaced', { amount }), {
       label: t('common.undo'),
-      onPress: () => restoration.mutate(ledger),
+      onPress: () => restoration.mutate(paymentRecord),
     });
   });
 

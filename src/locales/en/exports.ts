@@ -43,8 +43,8 @@ export const exportsText = {
   accountant: {
     title: 'For your accountant',
     overline: 'Export',
-    invoiceCount_one: '{{formattedCount}} invoice',
-    invoiceCount_other: '{{formattedCount}} invoices',
+    invoiceCount_one: '{{count}} invoice',
+    invoiceCount_other: '{{count}} invoices',
     groups: { received: 'Received', issued: 'Issued', 'self-invoice': 'Self-invoices' },
     empty: {
       title: 'No invoices in this period',

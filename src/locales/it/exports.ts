@@ -50,8 +50,8 @@ export const exportsText: typeof english = {
   accountant: {
     title: 'Per il commercialista',
     overline: 'Esportazione',
-    invoiceCount_one: '{{formattedCount}} fattura',
-    invoiceCount_other: '{{formattedCount}} fatture',
+    invoiceCount_one: '{{count}} fattura',
+    invoiceCount_other: '{{count}} fatture',
     groups: { received: 'Ricevute', issued: 'Emesse', 'self-invoice': 'Autofatture' },
     empty: {
       title: 'Nessuna fattura in questo periodo',

@@ -13,7 +13,6 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { useContentPadding } from '@/components/ui/useContentPadding';
 import { useInvoiceLines } from '@/hooks/invoice/useInvoiceLines';
-import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/navigation.types';
 
 export function InvoiceLinesScreen({ navigation, route }: ScreenProps<'InvoiceLines'>) {
@@ -22,10 +21,7 @@ export function InvoiceLinesScreen({ navigation, route }: ScreenProps<'InvoiceLi
   const [searchText, setSearchText] = useState('');
   const { query, lines } = useInvoiceLines(documentId, searchText);
   const contentPadding = useContentPadding();
-  const formattedCount = useFormatters().formatInteger(lines.length);
-  const title = query.data
-    ? t('invoice.lineCount', { count: lines.length, formattedCount })
-    : t('invoice.items');
+  const title = query.data ? t('invoice.lineCount', { count: lines.length }) : t('invoice.items');
 
   return (
     <Screen

@@ -1,7 +1,7 @@
 import type { InvoiceOptions } from '../../../dev/builders/invoice-options';
 import { activatePro, expirePro } from '../../../test/support/activate-pro';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
-import { LEDGER_CHUNK_SIZE } from './bulk.service';
+import { RECORD_CHUNK_SIZE } from './bulk.service';
 
 const TWO_INSTALMENTS = { payments: [{ dueDate: '2026-11-30' }, { dueDate: '2026-12-31' }] };
 
@@ -29,7 +29,7 @@ async function createArchive(...invoices: InvoiceOptions[]) {
 function spreadOverChunks([firstId, secondId]: number[]): number[] {
   return [
     firstId,
-    ...Array.from({ length: LEDGER_CHUNK_SIZE }, (_, index) => 1000 + index),
+    ...Array.from({ length: RECORD_CHUNK_SIZE }, (_, index) => 1000 + index),
     secondId,
   ];
 }

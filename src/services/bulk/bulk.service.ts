@@ -5,63 +5,63 @@ import { createTimeSlicer } from '@/lib/scheduling';
 
 import type { DocumentService } from '../documents/document.service';
 import { getPaymentStatus, withPaidAmountsOf, withPaymentStatus } from '../payments/payment-rules';
-import { listLedgers, saveLedgers } from '../payments/payment.repository';
-import type { InvoiceLedger } from '../payments/payment.types';
+import { listPaymentRecords, savePaymentRecords } from '../payments/payment.repository';
+import type { InvoicePaymentRecord } from '../payments/payment.types';
 import type { EntitlementService } from '../pro/entitlement.service';
 import type { ServiceContext } from '../service-context';
 import { withPaidUpTo } from './bulk-rules';
 import { listIdsDueBy, listOverdueIds } from './bulk.repository';
 import type { UndoableChange } from './bulk.types';
 
-/** Few enough ledgers to compute between two frames. */
-export const LEDGER_CHUNK_SIZE = 200;
+/** Few enough records to compute between two frames. */
+export const RECORD_CHUNK_SIZE = 200;
 
-/** Returns its argument to leave that ledger alone. */
-type LedgerChange = (ledger: InvoiceLedger) => InvoiceLedger;
+/** Returns its argument to leave that record alone. */
+type RecordChange = (record: InvoicePaymentRecord) => InvoicePaymentRecord;
 
 export function createBulkService({
   database,
   documentService,
   entitlementService,
 }: ServiceContext & { documentService: DocumentService; entitlementService: EntitlementService }) {
-  /** One transaction for all chunks. Returns the changed ledgers as they were, by invoice id. */
+  /** One transaction for all chunks. Returns the changed records as they were, by invoice id. */
   function commitChange(
     documentIds: readonly number[],
-    change: LedgerChange,
+    change: RecordChange,
     onProgress?: ProgressListener,
   ) {
     return database.runTransaction(async (transaction) => {
-      const previousLedgers = new Map<number, InvoiceLedger>();
-      const chunks = splitIntoChunks(documentIds, LEDGER_CHUNK_SIZE);
+      const previousRecords = new Map<number, InvoicePaymentRecord>();
+      const chunks = splitIntoChunks(documentIds, RECORD_CHUNK_SIZE);
       const yieldWhenDue = createTimeSlicer();
       for (const [chunkIndex, chunk] of chunks.entries()) {
-        const changedLedgers: InvoiceLedger[] = [];
-        for (const ledger of await listLedgers(transaction, chunk)) {
-          const changedLedger = change(ledger);
-          if (changedLedger === ledger) continue;
-          previousLedgers.set(ledger.invoiceId, ledger);
-          changedLedgers.push(changedLedger);
+        const changedRecords: InvoicePaymentRecord[] = [];
+        for (const record of await listPaymentRecords(transaction, chunk)) {
+          const changedRecord = change(record);
+          if (changedRecord === record) continue;
+          previousRecords.set(record.invoiceId, record);
+          changedRecords.push(changedRecord);
         }
-        await saveLedgers(transaction, changedLedgers);
+        await savePaymentRecords(transaction, changedRecords);
         onProgress?.({ completedCount: chunkIndex + 1, totalCount: chunks.length });
         await yieldWhenDue();
       }
-      return previousLedgers;
+      return previousRecords;
     });
   }
 
   async function commitUndoableChange(
     documentIds: readonly number[],
-    change: LedgerChange,
+    change: RecordChange,
     onProgress?: ProgressListener,
   ): Promise<UndoableChange> {
     await entitlementService.requirePro();
-    const previousLedgers = await commitChange(documentIds, change, onProgress);
+    const previousRecords = await commitChange(documentIds, change, onProgress);
     return {
-      changedCount: previousLedgers.size,
+      changedCount: previousRecords.size,
       async undo() {
-        await commitChange([...previousLedgers.keys()], (ledger) =>
-          withPaidAmountsOf(ledger, previousLedgers.get(ledger.invoiceId) ?? ledger),
+        await commitChange([...previousRecords.keys()], (record) =>
+          withPaidAmountsOf(record, previousRecords.get(record.invoiceId) ?? record),
         );
       },
     };
@@ -76,10 +76,10 @@ export function createBulkService({
     ) =>
       commitUndoableChange(
         documentIds,
-        (ledger) => {
-          const changedLedger = withPaymentStatus(ledger, status);
-          const isSameStatus = getPaymentStatus(changedLedger) === getPaymentStatus(ledger);
-          return isSameStatus ? ledger : changedLedger;
+        (record) => {
+          const changedRecord = withPaymentStatus(record, status);
+          const isSameStatus = getPaymentStatus(changedRecord) === getPaymentStatus(record);
+          return isSameStatus ? record : changedRecord;
         },
         onProgress,
       ),
@@ -90,7 +90,7 @@ export function createBulkService({
       onProgress?: ProgressListener,
     ) {
       const dueIds = await listIdsDueBy(database, documentIds, date);
-      return commitUndoableChange(dueIds, (ledger) => withPaidUpTo(ledger, date), onProgress);
+      return commitUndoableChange(dueIds, (record) => withPaidUpTo(record, date), onProgress);
     },
 
     async deleteDocuments(documentIds: readonly number[]): Promise<void> {

@@ -6,7 +6,7 @@ import { getPeriod, getPeriodRange } from '@/lib/periods';
 
 import { findDocument } from '../documents/document.repository';
 import { withInstalmentPaid, withPaidAmountsOf } from '../payments/payment-rules';
-import { changeLedgers } from '../payments/payment.repository';
+import { changePaymentRecords } from '../payments/payment.repository';
 import type { ServiceContext } from '../service-context';
 import {
   countOpenDeadlinesBefore,
@@ -51,7 +51,7 @@ async function toManualColumns(executor: SqlExecutor, input: DeadlineInput) {
 
 /** Recomputes the invoice's due date, which derives from its deadlines. */
 const refreshInvoice = (transaction: SqlExecutor, invoiceId: number) =>
-  changeLedgers(transaction, [invoiceId], (ledger) => ledger);
+  changePaymentRecords(transaction, [invoiceId], (paymentRecord) => paymentRecord);
 
 /** Returns the work that reverts the change, including an instalment's partial amount. */
 async function changeDoneState(
@@ -65,12 +65,12 @@ async function changeDoneState(
     return (executor) => updateRow(executor, 'deadlines', deadlineId, { is_done: Number(wasDone) });
   }
   const invoiceIds = [instalment.invoiceId];
-  const [previous] = await changeLedgers(transaction, invoiceIds, (ledger) =>
-    withInstalmentPaid(ledger, instalment.index, isDone),
+  const [previous] = await changePaymentRecords(transaction, invoiceIds, (paymentRecord) =>
+    withInstalmentPaid(paymentRecord, instalment.index, isDone),
   );
   return async (executor) => {
-    await changeLedgers(executor, invoiceIds, (ledger) =>
-      withPaidAmountsOf(ledger, previous ?? ledger),
+    await changePaymentRecords(executor, invoiceIds, (paymentRecord) =>
+      withPaidAmountsOf(paymentRecord, previous ?? paymentRecord),
     );
   };
 }

@@ -113,12 +113,12 @@ describe('invoiceCopyService', () => {
 
   it('returns to the first version when the copy is adopted twice', async () => {
     const { invoiceCopyService, copyId, getDetail } = await importConflict();
-    const { document, content, ledger } = await getDetail();
+    const { document, content, paymentRecord } = await getDetail();
 
     await invoiceCopyService.adoptCopy(copyId);
     await invoiceCopyService.adoptCopy(copyId);
 
-    expect(await getDetail()).toMatchObject({ document, content, ledger });
+    expect(await getDetail()).toMatchObject({ document, content, paymentRecord });
   });
 
   it('raises no new conflict when the replaced file is imported again', async () => {

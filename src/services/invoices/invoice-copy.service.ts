@@ -8,7 +8,7 @@ import {
   updateSource,
 } from '../documents/document.repository';
 import { ownVatIdSetting } from '../own-id/own-id.repository';
-import { listLedgers } from '../payments/payment.repository';
+import { listPaymentRecords } from '../payments/payment.repository';
 import type { ServiceContext } from '../service-context';
 import { listOwnSignatureLayers, saveSignatureLayers } from '../signatures/signature.repository';
 import { findCopy, markCopyReviewed, saveCopy } from './invoice-copy.repository';
@@ -69,15 +69,15 @@ export function createInvoiceCopyService(context: ServiceContext) {
         const { copy, currentBody, copyBody } = versions;
 
         await database.runTransaction(async (transaction) => {
-          const [ledger] = await listLedgers(transaction, [copy.invoiceId]);
-          if (!ledger) throw new Error(`invoiceId ${copy.invoiceId} does not exist`);
+          const [paymentRecord] = await listPaymentRecords(transaction, [copy.invoiceId]);
+          if (!paymentRecord) throw new Error(`invoiceId ${copy.invoiceId} does not exist`);
           const { invoiceFileName } = await swapSources(transaction, copy.invoiceId, copyId);
           await saveCopy(transaction, {
             ...copy,
             bodyIndex: currentBody.bodyIndex,
             isReviewed: true,
           });
-          await replaceInvoice(transaction, ledger, copyBody, {
+          await replaceInvoice(transaction, paymentRecord, copyBody, {
             fileName: invoiceFileName,
             ownVatId: await ownVatIdSetting.read(transaction),
           });

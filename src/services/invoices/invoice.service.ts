@@ -8,7 +8,7 @@ import {
   listConfirmedIbans,
   listEarlierIbans,
 } from '../payments/iban.repository';
-import { listLedgers } from '../payments/payment.repository';
+import { listPaymentRecords } from '../payments/payment.repository';
 import { listSdiHistory } from '../sdi/sdi.repository';
 import type { ServiceContext } from '../service-context';
 import { listCopies } from './invoice-copy.repository';
@@ -41,8 +41,8 @@ export function createInvoiceService(context: ServiceContext) {
     async getInvoice(invoiceId: number): Promise<InvoiceDetail | null> {
       const document = await findDocument(database, invoiceId);
       const invoice = await findInvoice(database, invoiceId);
-      const [ledger] = await listLedgers(database, [invoiceId]);
-      if (!document || !invoice || !ledger) return null;
+      const [paymentRecord] = await listPaymentRecords(database, [invoiceId]);
+      if (!document || !invoice || !paymentRecord) return null;
 
       const { content, lineCount } = invoice;
       const copies = await listCopies(database, invoiceId);
@@ -58,7 +58,7 @@ export function createInvoiceService(context: ServiceContext) {
         document,
         content,
         lineCount,
-        ledger,
+        paymentRecord,
         warnings: [...warnings],
         ibanWarnings,
         copies,

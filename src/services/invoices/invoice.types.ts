@@ -2,7 +2,7 @@ import type { ParsedInvoice } from '@/parsers/fatturapa/fatturapa.types';
 
 import type { StoredDocument } from '../documents/document.types';
 import type { IbanWarning } from '../payments/iban-rules';
-import type { InvoiceLedger } from '../payments/payment.types';
+import type { InvoicePaymentRecord } from '../payments/payment.types';
 import type { SdiHistoryEntry } from '../sdi/sdi.repository';
 
 export const INVOICE_DIRECTIONS = ['issued', 'received'] as const;
@@ -33,7 +33,7 @@ export interface InvoiceDetail {
   document: StoredDocument;
   content: InvoiceContent;
   lineCount: number;
-  ledger: InvoiceLedger;
+  paymentRecord: InvoicePaymentRecord;
   warnings: InvoiceWarning[];
   ibanWarnings: IbanWarning[];
   copies: InvoiceCopy[];

@@ -6,9 +6,13 @@ import { insertDocument, updateListing } from '../documents/document.repository'
 import type { DocumentSource, InvoiceListing } from '../documents/document.types';
 import { ownVatIdSetting } from '../own-id/own-id.repository';
 import { getPayeeIban } from '../payments/iban-rules';
-import { createLedger, summarizeLedger, withPaidAmount } from '../payments/payment-rules';
+import {
+  createPaymentRecord,
+  summarizePaymentRecord,
+  withPaidAmount,
+} from '../payments/payment-rules';
 import { deleteObsoleteDeadlines, insertInstalments } from '../payments/payment.repository';
-import type { InvoiceLedger, PaymentLedger } from '../payments/payment.types';
+import type { InvoicePaymentRecord, PaymentRecord } from '../payments/payment.types';
 import { indexDocument } from '../search/search-index.repository';
 import { listInvoiceTexts } from '../search/searchable-text';
 import { deleteInvoice, insertInvoice } from './invoice.repository';
@@ -23,7 +27,7 @@ function resolveCounterparty({ supplier, customer }: ParsedInvoice, ownVatId: st
 async function buildListing(
   transaction: SqlExecutor,
   invoice: ParsedInvoice,
-  ledger: PaymentLedger,
+  paymentRecord: PaymentRecord,
   ownVatId: string | null,
 ): Promise<InvoiceListing> {
   const { direction, party } = resolveCounterparty(invoice, ownVatId);
@@ -34,18 +38,18 @@ async function buildListing(
     direction,
     counterpartyId: await findOrCreateContact(transaction, party),
     currency: invoice.currency,
-    totalCents: ledger.totalCents,
-    ...summarizeLedger(ledger),
+    totalCents: paymentRecord.totalCents,
+    ...summarizePaymentRecord(paymentRecord),
   };
 }
 
 async function insertInvoiceRows(
   transaction: SqlExecutor,
   body: InvoiceBody,
-  ledger: InvoiceLedger,
+  paymentRecord: InvoicePaymentRecord,
 ) {
-  await insertInvoice(transaction, ledger.invoiceId, body, ledger.paidCents);
-  await insertInstalments(transaction, ledger, body.invoice.payments.map(getPayeeIban));
+  await insertInvoice(transaction, paymentRecord.invoiceId, body, paymentRecord.paidCents);
+  await insertInstalments(transaction, paymentRecord, body.invoice.payments.map(getPayeeIban));
 }
 
 interface InvoiceContext {
@@ -70,15 +74,15 @@ export async function storeInvoice(
   source: DocumentSource,
 ): Promise<number> {
   const ownVatId = await ownVatIdSetting.read(transaction);
-  const ledger = createLedger(body.invoice);
-  const listing = await buildListing(transaction, body.invoice, ledger, ownVatId);
+  const paymentRecord = createPaymentRecord(body.invoice);
+  const listing = await buildListing(transaction, body.invoice, paymentRecord, ownVatId);
   const invoiceId = await insertDocument(transaction, {
     ...source,
     ...listing,
     format: 'invoice',
     isListed: true,
   });
-  await insertInvoiceRows(transaction, body, { ...ledger, invoiceId });
+  await insertInvoiceRows(transaction, body, { ...paymentRecord, invoiceId });
   await indexInvoice(transaction, invoiceId, body.invoice, { fileName: source.fileName, ownVatId });
   return invoiceId;
 }
@@ -87,24 +91,27 @@ export async function storeInvoice(
 export async function relistInvoice(
   transaction: SqlExecutor,
   invoice: ParsedInvoice,
-  ledger: InvoiceLedger,
+  paymentRecord: InvoicePaymentRecord,
   context: InvoiceContext,
 ): Promise<void> {
-  const listing = await buildListing(transaction, invoice, ledger, context.ownVatId);
-  await updateListing(transaction, ledger.invoiceId, listing);
-  await indexInvoice(transaction, ledger.invoiceId, invoice, context);
+  const listing = await buildListing(transaction, invoice, paymentRecord, context.ownVatId);
+  await updateListing(transaction, paymentRecord.invoiceId, listing);
+  await indexInvoice(transaction, paymentRecord.invoiceId, invoice, context);
 }
 
 /** Replaces the content of a stored invoice and keeps its id, tags and paid amount. */
 export async function replaceInvoice(
   transaction: SqlExecutor,
-  { invoiceId, paidCents }: InvoiceLedger,
+  { invoiceId, paidCents }: InvoicePaymentRecord,
   body: InvoiceBody,
   context: InvoiceContext,
 ): Promise<void> {
-  const ledger = withPaidAmount({ ...createLedger(body.invoice), invoiceId }, paidCents);
+  const paymentRecord = withPaidAmount(
+    { ...createPaymentRecord(body.invoice), invoiceId },
+    paidCents,
+  );
   await deleteInvoice(transaction, invoiceId);
-  await deleteObsoleteDeadlines(transaction, ledger);
-  await insertInvoiceRows(transaction, body, ledger);
-  await relistInvoice(transaction, body.invoice, ledger, context);
+  await deleteObsoleteDeadlines(transaction, paymentRecord);
+  await insertInvoiceRows(transaction, body, paymentRecord);
+  await relistInvoice(transaction, body.invoice, paymentRecord, context);
 }

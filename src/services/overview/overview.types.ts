@@ -3,8 +3,6 @@ import type { IsoDate } from '@/lib/dates';
 import type { InvoiceSums } from '../invoices/invoice-sums';
 import type { InvoiceDirection } from '../invoices/invoice.types';
 
-export { INVOICE_DIRECTIONS, type InvoiceDirection } from '../invoices/invoice.types';
-
 /** Self-invoices are left out. */
 export interface InvoiceFigures extends InvoiceSums {
   openCents: number;

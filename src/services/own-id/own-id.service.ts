@@ -10,7 +10,7 @@ import {
   requireInvoice,
 } from '../invoices/invoice.repository';
 import { relistInvoice } from '../invoices/store-invoice';
-import { listLedgers } from '../payments/payment.repository';
+import { listPaymentRecords } from '../payments/payment.repository';
 import type { ServiceContext } from '../service-context';
 import { dismissedVatIdsSetting, ownVatIdSetting } from './own-id.repository';
 import { suggestVatId } from './suggest-vat-id';
@@ -19,11 +19,14 @@ async function recomputeDirections(transaction: SqlExecutor, ownVatId: string | 
   const invoiceIds = await listInvoiceIdsChangingDirection(transaction, ownVatId);
   const previousContactIds: (number | null)[] = [];
   const yieldWhenDue = createTimeSlicer();
-  for (const ledger of await listLedgers(transaction, invoiceIds)) {
-    const { fileName, counterpartyId } = await requireDocument(transaction, ledger.invoiceId);
-    const { content } = await requireInvoice(transaction, ledger.invoiceId);
-    const lines = await listInvoiceLines(transaction, ledger.invoiceId);
-    await relistInvoice(transaction, { ...content, lines }, ledger, { fileName, ownVatId });
+  for (const paymentRecord of await listPaymentRecords(transaction, invoiceIds)) {
+    const { fileName, counterpartyId } = await requireDocument(
+      transaction,
+      paymentRecord.invoiceId,
+    );
+    const { content } = await requireInvoice(transaction, paymentRecord.invoiceId);
+    const lines = await listInvoiceLines(transaction, paymentRecord.invoiceId);
+    await relistInvoice(transaction, { ...content, lines }, paymentRecord, { fileName, ownVatId });
     previousContactIds.push(counterpartyId);
     await yieldWhenDue();
   }

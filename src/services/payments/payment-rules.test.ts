@@ -11,11 +11,11 @@ import {
   withPaidAmount,
   withPaymentStatus,
 } from './payment-rules';
-import type { PaymentLedger } from './payment.types';
+import type { PaymentRecord } from './payment.types';
 
 const RUN_OPTIONS = { seed: 20270110, numRuns: 300 };
 
-function buildLedger(amounts: number[], totalCents = sumCents(amounts)): PaymentLedger {
+function buildPaymentRecord(amounts: number[], totalCents = sumCents(amounts)): PaymentRecord {
   const instalments = amounts.map((amountCents, index) => ({
     index,
     amountCents,
@@ -33,19 +33,19 @@ function buildLedger(amounts: number[], totalCents = sumCents(amounts)): Payment
 
 const centsArbitrary = fc.integer({ min: 0, max: 3000 });
 const changeArbitrary = fc.oneof(
-  centsArbitrary.map((cents) => (ledger: PaymentLedger) => withPaidAmount(ledger, cents)),
+  centsArbitrary.map((cents) => (record: PaymentRecord) => withPaidAmount(record, cents)),
   fc
     .constantFrom('paid', 'unpaid')
-    .map((status) => (ledger: PaymentLedger) => withPaymentStatus(ledger, status)),
+    .map((status) => (record: PaymentRecord) => withPaymentStatus(record, status)),
   fc.tuple(fc.nat(4), fc.boolean()).map(
     ([index, isPaid]) =>
-      (ledger: PaymentLedger) =>
-        withInstalmentPaid(ledger, index, isPaid),
+      (record: PaymentRecord) =>
+        withInstalmentPaid(record, index, isPaid),
   ),
 );
 
 /** Includes zero and negative rows and a total that differs from their sum, after any changes. */
-const ledgerArbitrary = fc
+const recordArbitrary = fc
   .record({
     amounts: fc
       .array(fc.integer({ min: -200, max: 1000 }), { minLength: 1, maxLength: 5 })
@@ -54,47 +54,47 @@ const ledgerArbitrary = fc
     changes: fc.array(changeArbitrary, { maxLength: 6 }),
   })
   .map(({ amounts, totalCents, changes }) =>
-    changes.reduce((ledger, change) => change(ledger), buildLedger(amounts, totalCents)),
+    changes.reduce((record, change) => change(record), buildPaymentRecord(amounts, totalCents)),
   );
 
-const checkLedgers = (assertLedger: (ledger: PaymentLedger) => void) =>
-  fc.assert(fc.property(ledgerArbitrary, assertLedger), RUN_OPTIONS);
+const checkPaymentRecords = (assertPaymentRecord: (record: PaymentRecord) => void) =>
+  fc.assert(fc.property(recordArbitrary, assertPaymentRecord), RUN_OPTIONS);
 
-const listPaidFlags = (ledger: PaymentLedger) =>
-  ledger.instalments.map((instalment) => isInstalmentPaid(ledger, instalment));
+const listPaidFlags = (record: PaymentRecord) =>
+  record.instalments.map((instalment) => isInstalmentPaid(record, instalment));
 
-describe('the payment rule, for any ledger', () => {
+describe('the payment rule, for any record', () => {
   it('leaves an amount open exactly when the invoice is not paid', () => {
-    checkLedgers((ledger) => {
-      const isPaid = getPaymentStatus(ledger) === 'paid';
-      expect(getOpenCents(ledger)).toBe(isPaid ? 0 : ledger.payableCents - ledger.paidCents);
-      expect(getOpenCents(ledger) > 0).toBe(!isPaid);
+    checkPaymentRecords((record) => {
+      const isPaid = getPaymentStatus(record) === 'paid';
+      expect(getOpenCents(record)).toBe(isPaid ? 0 : record.payableCents - record.paidCents);
+      expect(getOpenCents(record) > 0).toBe(!isPaid);
     });
   });
 
   it('has an open instalment exactly when the invoice is not paid', () => {
-    checkLedgers((ledger) => {
-      expect(listPaidFlags(ledger).includes(false)).toBe(getPaymentStatus(ledger) !== 'paid');
+    checkPaymentRecords((record) => {
+      expect(listPaidFlags(record).includes(false)).toBe(getPaymentStatus(record) !== 'paid');
     });
   });
 
   it('is due on the date of the earliest open instalment', () => {
-    checkLedgers((ledger) => {
-      const instalment = ledger.instalments.at(listPaidFlags(ledger).indexOf(false));
-      expect(getDueDate(ledger)).toBe(instalment?.dueDate);
+    checkPaymentRecords((record) => {
+      const instalment = record.instalments.at(listPaidFlags(record).indexOf(false));
+      expect(getDueDate(record)).toBe(instalment?.dueDate);
     });
   });
 
   it.each(['paid', 'unpaid'] as const)('takes the status %s when the user sets it', (status) => {
-    checkLedgers((ledger) => {
-      expect(getPaymentStatus(withPaymentStatus(ledger, status))).toBe(status);
+    checkPaymentRecords((record) => {
+      expect(getPaymentStatus(withPaymentStatus(record, status))).toBe(status);
     });
   });
 
   it.each([true, false])('sets any instalment with an amount to isPaid %s', (isPaid) => {
-    checkLedgers((ledger) => {
-      for (const { index } of ledger.instalments.filter((item) => item.amountCents > 0)) {
-        expect(listPaidFlags(withInstalmentPaid(ledger, index, isPaid))[index]).toBe(isPaid);
+    checkPaymentRecords((record) => {
+      for (const { index } of record.instalments.filter((item) => item.amountCents > 0)) {
+        expect(listPaidFlags(withInstalmentPaid(record, index, isPaid))[index]).toBe(isPaid);
       }
     });
   });
@@ -102,14 +102,14 @@ describe('the payment rule, for any ledger', () => {
 
 describe('the payment rule', () => {
   it('counts an invoice as paid at its total when the terms ask for more', () => {
-    expect(getPaymentStatus(withPaidAmount(buildLedger([150], 100), 100))).toBe('paid');
+    expect(getPaymentStatus(withPaidAmount(buildPaymentRecord([150], 100), 100))).toBe('paid');
   });
 
   it('does not count a zero total as reached by any payment', () => {
-    expect(getPaymentStatus(withPaidAmount(buildLedger([150], 0), 1))).toBe('partial');
+    expect(getPaymentStatus(withPaidAmount(buildPaymentRecord([150], 0), 1))).toBe('partial');
   });
 
   it('never leaves an instalment of zero open', () => {
-    expect(listPaidFlags(buildLedger([100, 0]))).toEqual([false, true]);
+    expect(listPaidFlags(buildPaymentRecord([100, 0]))).toEqual([false, true]);
   });
 });

@@ -3,7 +3,12 @@ import { sumCents } from '@/lib/money';
 import type { InvoiceAmounts, ParsedInvoice } from '@/parsers/fatturapa/fatturapa.types';
 
 import type { DocumentSummary } from '../documents/document.types';
-import type { Instalment, InvoiceLedger, PaymentLedger, PaymentStatus } from './payment.types';
+import type {
+  Instalment,
+  InvoicePaymentRecord,
+  PaymentRecord,
+  PaymentStatus,
+} from './payment.types';
 
 /** Returns one of the invoice's amounts so that a credit is negative, whatever sign its file uses. */
 export function toSignedCents({ balance, totalCents }: InvoiceAmounts, cents: number): number {
@@ -28,7 +33,7 @@ function listInstalments({ amounts, payments }: ParsedInvoice): Instalment[] {
   return instalments;
 }
 
-export function createLedger(invoice: ParsedInvoice): PaymentLedger {
+export function createPaymentRecord(invoice: ParsedInvoice): PaymentRecord {
   const { balance, totalCents, payableCents } = invoice.amounts;
   return {
     balance,
@@ -40,23 +45,23 @@ export function createLedger(invoice: ParsedInvoice): PaymentLedger {
 }
 
 /** Null for a self-invoice, which has nothing payable. */
-export function getPaymentStatus(ledger: PaymentLedger): PaymentStatus | null {
-  if (ledger.balance === 'self-invoice') return null;
-  if (ledger.paidCents >= Math.abs(ledger.payableCents)) return 'paid';
-  if (ledger.paidCents === 0) return 'unpaid';
-  const isTotalReached = ledger.totalCents !== 0 && ledger.paidCents >= Math.abs(ledger.totalCents);
+export function getPaymentStatus(record: PaymentRecord): PaymentStatus | null {
+  if (record.balance === 'self-invoice') return null;
+  if (record.paidCents >= Math.abs(record.payableCents)) return 'paid';
+  if (record.paidCents === 0) return 'unpaid';
+  const isTotalReached = record.totalCents !== 0 && record.paidCents >= Math.abs(record.totalCents);
   return isTotalReached ? 'paid' : 'partial';
 }
 
 /** Negative for an open credit. */
-export function getOpenCents(ledger: PaymentLedger): number {
-  if (getPaymentStatus(ledger) === 'paid') return 0;
-  return ledger.payableCents - Math.sign(ledger.payableCents) * ledger.paidCents;
+export function getOpenCents(record: PaymentRecord): number {
+  if (getPaymentStatus(record) === 'paid') return 0;
+  return record.payableCents - Math.sign(record.payableCents) * record.paidCents;
 }
 
 /** An instalment of zero or less asks for nothing, so it is always paid and never overdue. */
-export function isInstalmentPaid(ledger: PaymentLedger, instalment: Instalment): boolean {
-  return getPaymentStatus(ledger) === 'paid' || instalment.paidCents >= instalment.amountCents;
+export function isInstalmentPaid(record: PaymentRecord, instalment: Instalment): boolean {
+  return getPaymentStatus(record) === 'paid' || instalment.paidCents >= instalment.amountCents;
 }
 
 /** Earliest first; instalments without a date come last. */
@@ -66,21 +71,21 @@ export function sortByDueDate(instalments: readonly Instalment[]): Instalment[] 
 }
 
 /** Returns the earliest open due date, or the last one once the invoice is paid. */
-export function getDueDate(ledger: PaymentLedger): IsoDate | null {
-  const dated = sortByDueDate(ledger.instalments).filter(({ dueDate }) => dueDate !== null);
+export function getDueDate(record: PaymentRecord): IsoDate | null {
+  const dated = sortByDueDate(record.instalments).filter(({ dueDate }) => dueDate !== null);
   const instalment =
-    getPaymentStatus(ledger) === 'paid'
+    getPaymentStatus(record) === 'paid'
       ? dated.at(-1)
       : dated.find((item) => item.amountCents > item.paidCents);
   return instalment?.dueDate ?? null;
 }
 
-/** The columns of `documents` that follow from the ledger. */
-export function summarizeLedger(ledger: PaymentLedger) {
+/** The columns of `documents` that follow from the record. */
+export function summarizePaymentRecord(record: PaymentRecord) {
   return {
-    paymentStatus: getPaymentStatus(ledger),
-    openCents: getOpenCents(ledger),
-    dueDate: getDueDate(ledger),
+    paymentStatus: getPaymentStatus(record),
+    openCents: getOpenCents(record),
+    dueDate: getDueDate(record),
   };
 }
 
@@ -92,44 +97,51 @@ export function isOverdue(
 }
 
 /** Sets the paid amount and spreads it over the instalments, earliest first. */
-export function withPaidAmount<Ledger extends PaymentLedger>(ledger: Ledger, paidCents: number) {
+export function withPaidAmount<Item extends PaymentRecord>(record: Item, paidCents: number) {
   let remainingCents = paidCents;
-  const instalments = sortByDueDate(ledger.instalments).map((instalment) => {
+  const instalments = sortByDueDate(record.instalments).map((instalment) => {
     const coveredCents = Math.max(0, Math.min(remainingCents, instalment.amountCents));
     remainingCents -= coveredCents;
     return { ...instalment, paidCents: coveredCents };
   });
-  return { ...ledger, paidCents, instalments: instalments.sort((a, b) => a.index - b.index) };
+  return {
+    ...paymentRecord,
+    paidCents,
+    instalments: instalments.sort((a, b) => a.index - b.index),
+  };
 }
 
-export function withPaymentStatus<Ledger extends PaymentLedger>(
-  ledger: Ledger,
+export function withPaymentStatus<Item extends PaymentRecord>(
+  record: Item,
   status: 'paid' | 'unpaid',
 ) {
-  return withPaidAmount(ledger, status === 'paid' ? Math.abs(ledger.payableCents) : 0);
+  return withPaidAmount(record, status === 'paid' ? Math.abs(record.payableCents) : 0);
 }
 
-export function withInstalmentPaid<Ledger extends PaymentLedger>(
-  ledger: Ledger,
+export function withInstalmentPaid<Item extends PaymentRecord>(
+  record: Item,
   instalmentIndex: number,
   isPaid: boolean,
 ) {
-  const target = ledger.instalments.find(({ index }) => index === instalmentIndex);
-  if (!target || target.amountCents <= 0) return ledger;
-  const instalments = ledger.instalments.map((item) =>
+  const target = record.instalments.find(({ index }) => index === instalmentIndex);
+  if (!target || target.amountCents <= 0) return record;
+  const instalments = record.instalments.map((item) =>
     item === target ? { ...item, paidCents: isPaid ? item.amountCents : 0 } : item,
   );
   const paidCents = sumCents(instalments.map((item) => item.paidCents));
-  const changed = { ...ledger, instalments, paidCents };
+  const changed = { ...paymentRecord, instalments, paidCents };
   // When the other instalments alone reach the total, only reopening all of them reopens this one.
-  return !isPaid && getPaymentStatus(changed) === 'paid' ? withPaidAmount(ledger, 0) : changed;
+  return !isPaid && getPaymentStatus(changed) === 'paid' ? withPaidAmount(record, 0) : changed;
 }
 
 /** Takes only the paid amounts from `previous`, so a due date that moved since then stays. */
-export function withPaidAmountsOf(ledger: InvoiceLedger, previous: InvoiceLedger): InvoiceLedger {
-  const instalments = ledger.instalments.map((instalment) => ({
+export function withPaidAmountsOf(
+  record: InvoicePaymentRecord,
+  previous: InvoicePaymentRecord,
+): InvoicePaymentRecord {
+  const instalments = record.instalments.map((instalment) => ({
     ...instalment,
     paidCents: previous.instalments.find(({ index }) => index === instalment.index)?.paidCents ?? 0,
   }));
-  return { ...ledger, instalments, paidCents: previous.paidCents };
+  return { ...paymentRecord, instalments, paidCents: previous.paidCents };
 }

@@ -1,15 +1,17 @@
 import type { SqlExecutor } from '@/database/database';
 import { JSON_LIST } from '@/database/sql';
 
-import { isInstalmentPaid, summarizeLedger } from './payment-rules';
-import type { Instalment, InvoiceLedger } from './payment.types';
+import { isInstalmentPaid, summarizePaymentRecord } from './payment-rules';
+import type { Instalment, InvoicePaymentRecord } from './payment.types';
 
 /** Ids that are not invoices are skipped. */
-export async function listLedgers(
+export async function listPaymentRecords(
   executor: SqlExecutor,
   invoiceIds: readonly number[],
-): Promise<InvoiceLedger[]> {
-  const rows = await executor.getAll<Omit<InvoiceLedger, 'instalments'> & { instalments: string }>(
+): Promise<InvoicePaymentRecord[]> {
+  const rows = await executor.getAll<
+    Omit<InvoicePaymentRecord, 'instalments'> & { instalments: string }
+  >(
     `SELECT document_id AS invoiceId, balance, total_cents AS totalCents,
        payable_cents AS payableCents, paid_cents AS paidCents,
        (SELECT json_group_array(json_object(
@@ -23,22 +25,25 @@ export async function listLedgers(
   return rows.map((row) => ({ ...row, instalments: JSON.parse(row.instalments) as Instalment[] }));
 }
 
-/** Writes the ledgers and everything that follows from them, in four statements for any count. */
-export async function saveLedgers(executor: SqlExecutor, ledgers: readonly InvoiceLedger[]) {
+/** Writes the records and everything that follows from them, in four statements for any count. */
+export async function savePaymentRecords(
+  executor: SqlExecutor,
+  records: readonly InvoicePaymentRecord[],
+) {
   const invoicesJson = JSON.stringify(
-    ledgers.map((ledger) => ({
-      invoiceId: ledger.invoiceId,
-      paidCents: ledger.paidCents,
-      ...summarizeLedger(ledger),
+    records.map((record) => ({
+      invoiceId: record.invoiceId,
+      paidCents: record.paidCents,
+      ...summarizePaymentRecord(record),
     })),
   );
   const instalmentsJson = JSON.stringify(
-    ledgers.flatMap((ledger) =>
-      ledger.instalments.map((instalment) => ({
-        invoiceId: ledger.invoiceId,
+    records.flatMap((record) =>
+      record.instalments.map((instalment) => ({
+        invoiceId: record.invoiceId,
         index: instalment.index,
         paidCents: instalment.paidCents,
-        isDone: isInstalmentPaid(ledger, instalment),
+        isDone: isInstalmentPaid(record, instalment),
       })),
     ),
   );
@@ -67,36 +72,36 @@ export async function saveLedgers(executor: SqlExecutor, ledgers: readonly Invoi
   );
 }
 
-/** Applies `change` to each invoice's ledger and returns the ledgers as they were before. */
-export async function changeLedgers(
+/** Applies `change` to each invoice's record and returns the records as they were before. */
+export async function changePaymentRecords(
   transaction: SqlExecutor,
   invoiceIds: readonly number[],
-  change: (ledger: InvoiceLedger) => InvoiceLedger,
-): Promise<InvoiceLedger[]> {
-  const ledgers = await listLedgers(transaction, invoiceIds);
-  await saveLedgers(transaction, ledgers.map(change));
-  return ledgers;
+  change: (record: InvoicePaymentRecord) => InvoicePaymentRecord,
+): Promise<InvoicePaymentRecord[]> {
+  const records = await listPaymentRecords(transaction, invoiceIds);
+  await savePaymentRecords(transaction, records.map(change));
+  return records;
 }
 
-/** Inserts the instalments of a new ledger. `payeeIbans` has one entry for each payment term. */
+/** Inserts the instalments of a new record. `payeeIbans` has one entry for each payment term. */
 export async function insertInstalments(
   executor: SqlExecutor,
-  ledger: InvoiceLedger,
+  record: InvoicePaymentRecord,
   payeeIbans: readonly (string | null)[],
 ): Promise<void> {
-  if (ledger.instalments.length === 0) return;
+  if (record.instalments.length === 0) return;
   const instalmentsJson = JSON.stringify(
-    ledger.instalments.map((instalment) => ({
+    record.instalments.map((instalment) => ({
       ...instalment,
       payeeIban: payeeIbans[instalment.index],
-      isDone: isInstalmentPaid(ledger, instalment),
+      isDone: isInstalmentPaid(record, instalment),
     })),
   );
   await executor.run(
     `INSERT INTO instalments (invoice_id, instalment_index, amount_cents, paid_cents, payee_iban)
      SELECT ?, value ->> 'index', value ->> 'amountCents', value ->> 'paidCents', value ->> 'payeeIban'
      FROM json_each(?)`,
-    [ledger.invoiceId, instalmentsJson],
+    [record.invoiceId, instalmentsJson],
   );
   // When another version replaces the invoice, its deadlines keep their titles and reminders.
   await executor.run(
@@ -105,15 +110,15 @@ export async function insertInstalments(
      FROM json_each(?) WHERE value ->> 'dueDate' IS NOT NULL
      ON CONFLICT (invoice_id, instalment_index) DO UPDATE
      SET date = excluded.date, amount_cents = excluded.amount_cents, is_done = excluded.is_done`,
-    [ledger.invoiceId, instalmentsJson],
+    [record.invoiceId, instalmentsJson],
   );
 }
 
-/** Deletes the invoice's deadlines that no dated instalment of `ledger` accounts for. */
-export async function deleteObsoleteDeadlines(executor: SqlExecutor, ledger: InvoiceLedger) {
-  const dated = ledger.instalments.filter(({ dueDate }) => dueDate !== null);
+/** Deletes the invoice's deadlines that no dated instalment of `record` accounts for. */
+export async function deleteObsoleteDeadlines(executor: SqlExecutor, record: InvoicePaymentRecord) {
+  const dated = record.instalments.filter(({ dueDate }) => dueDate !== null);
   await executor.run(
     `DELETE FROM deadlines WHERE invoice_id = ? AND instalment_index NOT IN ${JSON_LIST}`,
-    [ledger.invoiceId, JSON.stringify(dated.map(({ index }) => index))],
+    [record.invoiceId, JSON.stringify(dated.map(({ index }) => index))],
   );
 }

@@ -96,12 +96,12 @@ describe('paymentService', () => {
     const services = await setUpInvoice({ payments: [{ dueDate: '2027-01-15' }] });
     const { paymentService, invoiceId, getState } = services;
     await paymentService.setPaidAmount(invoiceId, 2200);
-    const { ledger } = await getInvoiceDetail(services, invoiceId);
+    const { paymentRecord } = await getInvoiceDetail(services, invoiceId);
     await paymentService.setPaymentStatus([invoiceId], 'paid');
     const { deadlines } = await services.deadlineService.listDay('2027-01-15', 1);
     await editDeadline(services, deadlines[0].id, { date: '2027-03-01' });
 
-    await paymentService.restorePaidAmounts(ledger);
+    await paymentService.restorePaidAmounts(paymentRecord);
 
     expect(await getState()).toMatchObject({ openCents: 10_000, dueDate: '2027-03-01' });
   });

@@ -5,33 +5,35 @@ import {
   withPaidAmountsOf,
   withPaymentStatus,
 } from './payment-rules';
-import { changeLedgers } from './payment.repository';
-import type { InvoiceLedger } from './payment.types';
+import { changePaymentRecords } from './payment.repository';
+import type { InvoicePaymentRecord } from './payment.types';
 
 export function createPaymentService({ database }: ServiceContext) {
   async function commitChange(
     invoiceIds: readonly number[],
-    change: (ledger: InvoiceLedger) => InvoiceLedger,
+    change: (record: InvoicePaymentRecord) => InvoicePaymentRecord,
   ) {
-    await database.runTransaction((transaction) => changeLedgers(transaction, invoiceIds, change));
+    await database.runTransaction((transaction) =>
+      changePaymentRecords(transaction, invoiceIds, change),
+    );
   }
 
   return {
     setPaymentStatus: (invoiceIds: readonly number[], status: 'paid' | 'unpaid') =>
-      commitChange(invoiceIds, (ledger) => withPaymentStatus(ledger, status)),
+      commitChange(invoiceIds, (record) => withPaymentStatus(record, status)),
 
     async setPaidAmount(invoiceId: number, paidCents: number) {
       if (!Number.isSafeInteger(paidCents) || paidCents < 0) {
         throw new RangeError('paidCents is not a non-negative integer');
       }
-      await commitChange([invoiceId], (ledger) => withPaidAmount(ledger, paidCents));
+      await commitChange([invoiceId], (record) => withPaidAmount(record, paidCents));
     },
 
     setInstalmentPaid: (invoiceId: number, instalmentIndex: number, isPaid: boolean) =>
-      commitChange([invoiceId], (ledger) => withInstalmentPaid(ledger, instalmentIndex, isPaid)),
+      commitChange([invoiceId], (record) => withInstalmentPaid(record, instalmentIndex, isPaid)),
 
     /** Undoes a change. `previous` was read before it. */
-    restorePaidAmounts: (previous: InvoiceLedger) =>
-      commitChange([previous.invoiceId], (ledger) => withPaidAmountsOf(ledger, previous)),
+    restorePaidAmounts: (previous: InvoicePaymentRecord) =>
+      commitChange([previous.invoiceId], (record) => withPaidAmountsOf(record, previous)),
   };
 }

@@ -13,7 +13,7 @@ export interface Instalment {
 }
 
 /** Everything that the payment status of one invoice derives from. */
-export interface PaymentLedger {
+export interface PaymentRecord {
   balance: InvoiceBalance;
   /** Negative for a credit. */
   totalCents: number;
@@ -25,6 +25,6 @@ export interface PaymentLedger {
   instalments: Instalment[];
 }
 
-export interface InvoiceLedger extends PaymentLedger {
+export interface InvoicePaymentRecord extends PaymentRecord {
   invoiceId: number;
 }

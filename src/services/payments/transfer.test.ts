@@ -5,7 +5,10 @@ import { findNextTransfer } from './transfer';
 
 async function findTransfer(options: InvoiceOptions, paidCents = 0) {
   const detail = await importInvoiceDetail(options);
-  return findNextTransfer({ ...detail, ledger: withPaidAmount(detail.ledger, paidCents) });
+  return findNextTransfer({
+    ...detail,
+    paymentRecord: withPaidAmount(detail.paymentRecord, paidCents),
+  });
 }
 
 describe('findNextTransfer', () => {

@@ -39,13 +39,19 @@ function buildReference({ number, date, references }: InvoiceContent, term: Paym
 }
 
 /** Returns the earliest open instalment that the user pays by transfer, or null. */
-export function findNextTransfer({ document, content, ledger }: InvoiceDetail): Transfer | null {
+export function findNextTransfer({
+  document,
+  content,
+  paymentRecord,
+}: InvoiceDetail): Transfer | null {
   if (document.direction !== 'received') return null;
-  const instalments = sortByDueDate(ledger.instalments).filter((item) => item.amountCents > 0);
+  const instalments = sortByDueDate(paymentRecord.instalments).filter(
+    (item) => item.amountCents > 0,
+  );
 
   for (const [sortedIndex, instalment] of instalments.entries()) {
     const term = content.payments[instalment.index];
-    if (!term || !isTransfer(term) || isInstalmentPaid(ledger, instalment)) continue;
+    if (!term || !isTransfer(term) || isInstalmentPaid(paymentRecord, instalment)) continue;
     // Issuers often state the account on the first instalment only.
     const account = [term, ...content.payments].find((item) => isTransfer(item) && item.iban);
     return {
@@ -56,7 +62,10 @@ export function findNextTransfer({ document, content, ledger }: InvoiceDetail): 
       beneficiary: (account ?? term).beneficiary ?? content.supplier.name,
       iban: account?.iban ?? null,
       bic: account?.bic ?? null,
-      amountCents: Math.min(instalment.amountCents - instalment.paidCents, getOpenCents(ledger)),
+      amountCents: Math.min(
+        instalment.amountCents - instalment.paidCents,
+        getOpenCents(paymentRecord),
+      ),
       currency: content.currency,
       reference: buildReference(content, term),
     };

@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-
 import type { Formatters } from '@/lib/format';
 import { getPeriodRange, type Period } from '@/lib/periods';
 
@@ -7,11 +5,6 @@ import type { GroupTotals } from './accountant.types';
 
 export function countInvoices(groupTotals: readonly GroupTotals[]): number {
   return groupTotals.reduce((sum, { invoiceCount }) => sum + invoiceCount, 0);
-}
-
-export function formatInvoiceCount(count: number, t: TFunction, formatters: Formatters): string {
-  const formattedCount = formatters.formatInteger(count);
-  return t('exports.accountant.invoiceCount', { count, formattedCount });
 }
 
 /** Such as `1 Oct – 31 Dec 2026`. */

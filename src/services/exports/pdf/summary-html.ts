@@ -3,7 +3,7 @@ import { joinTexts } from '@/lib/text';
 
 import { describeVat } from '../../invoices/amounts-view';
 import type { GroupTotals } from '../accountant/accountant.types';
-import { countInvoices, formatInvoiceCount, formatPeriodDates } from '../accountant/totals-view';
+import { countInvoices, formatPeriodDates } from '../accountant/totals-view';
 import type { VatTotal } from '../accountant/vat-totals';
 import type { TemplateContext } from '../export.types';
 import { html } from './html';
@@ -40,7 +40,7 @@ function renderGroup(
     isEmphasized: true,
   };
   const facts = [
-    formatInvoiceCount(invoiceCount, t, formatters),
+    t('exports.accountant.invoiceCount', { count: invoiceCount }),
     `${t('exports.accountant.summary.documentTotal')} ${formatAmount(totals.totalCents)}`,
     withholdingCents !== 0 &&
       `${t('invoice.totals.withholding')} ${formatAmount(withholdingCents)}`,

@@ -1,1 +1,0 @@
-export { joinTexts } from '@/lib/text';
