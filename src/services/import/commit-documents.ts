@@ -8,6 +8,7 @@ import { hashFile } from './hash-file';
 import type { Container, HashedFile, ImportBatch } from './import-batch';
 import { MIME_TYPE_BY_FORMAT } from './mime-types';
 
+/** Hashes the file and finds its stored original, which it repairs when that is unreadable. */
 export async function identifyFile(
   batch: ImportBatch,
   name: string,
@@ -15,6 +16,7 @@ export async function identifyFile(
 ): Promise<HashedFile> {
   const hash = await hashFile(batch.platform.cryptography.subtle, bytes);
   const original = await findOriginalByHash(batch.database, hash);
+  if (original) await batch.originalService.repairOriginal(original.storageName, bytes);
   return { name, bytes, hash, originalId: original?.id ?? null };
 }
 

@@ -26,7 +26,7 @@ export async function openEncryptedFiles(
   return {
     generateStorageName: () => encodeHex(cryptography.generateRandomBytes(NONCE_LENGTH)),
 
-    /** `storageName` must be newly generated, because GCM forbids reusing a nonce. */
+    /** GCM forbids using one `storageName`, the nonce, for two different contents. */
     async writeFile(storageName: string, bytes: Bytes): Promise<void> {
       const ciphertext = await cryptography.subtle.encrypt(getAlgorithm(storageName), key, bytes);
       await storage.write(getPath(storageName), new Uint8Array(ciphertext));

@@ -52,6 +52,14 @@ export function createOriginalService(database: Database, files: EncryptedFiles)
 
     readOriginal: (storageName: string) => files.readFile(storageName),
 
+    /**
+     * Inside `runExclusive`: rewrites an original that cannot be read, as after a power loss.
+     * `bytes` must have its hash, so that the nonce encrypts the same plaintext as before.
+     */
+    async repairOriginal(storageName: string, bytes: Bytes): Promise<void> {
+      await files.readFile(storageName).catch(() => files.writeFile(storageName, bytes));
+    },
+
     /** Inside `runExclusive`: stores `newFiles`, then commits `work`. A failure leaves neither. */
     async commitWithFiles<File extends { bytes: Bytes }, Result>(
       newFiles: readonly File[],
