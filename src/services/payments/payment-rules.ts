@@ -105,7 +105,7 @@ export function withPaidAmount<Item extends PaymentRecord>(record: Item, paidCen
     return { ...instalment, paidCents: coveredCents };
   });
   return {
-    ...paymentRecord,
+    ...record,
     paidCents,
     instalments: instalments.sort((a, b) => a.index - b.index),
   };
@@ -129,7 +129,7 @@ export function withInstalmentPaid<Item extends PaymentRecord>(
     item === target ? { ...item, paidCents: isPaid ? item.amountCents : 0 } : item,
   );
   const paidCents = sumCents(instalments.map((item) => item.paidCents));
-  const changed = { ...paymentRecord, instalments, paidCents };
+  const changed = { ...record, instalments, paidCents };
   // When the other instalments alone reach the total, only reopening all of them reopens this one.
   return !isPaid && getPaymentStatus(changed) === 'paid' ? withPaidAmount(record, 0) : changed;
 }
@@ -143,5 +143,5 @@ export function withPaidAmountsOf(
     ...instalment,
     paidCents: previous.instalments.find(({ index }) => index === instalment.index)?.paidCents ?? 0,
   }));
-  return { ...paymentRecord, instalments, paidCents: previous.paidCents };
+  return { ...record, instalments, paidCents: previous.paidCents };
 }
