@@ -52,7 +52,7 @@ defineScene('detail', {}, async ({ app, page, t, capture }) => {
     await capture(name);
   }
   await app.scrollBy(900);
-  await capture('attachments');
+  await capture('message');
   await page.getByRole('button', { name: t('common.delete') }).click();
   await page.getByText(t('documentDetail.deletion.title', { count: 1 })).waitFor();
   await capture('deletion');

@@ -28,7 +28,7 @@ import { SdiMessageSections } from './SdiMessageSections';
 import { SourceFiles } from './SourceFiles';
 
 /** An expanded section must push what follows it down, and not scroll to keep that in view. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 function ListHeading({ title }: { title: string }) {
   return (
@@ -61,8 +61,9 @@ export function DetailList({ detail, onShowAllContents }: DetailListProps) {
   const emailView = email && buildEmailView(email, t, formatters);
   const bodyText = emailView?.bodyText ?? '';
   const bodyBlocks = useMemo(() => splitTextIntoBlocks(bodyText), [bodyText]);
+  // Attachments come first, because the boilerplate of a PEC fills a screen.
   const items = useMemo(
-    () => [...listBodyItems(bodyBlocks, isBodyExpanded), ...listContentItems(contents)],
+    () => [...listContentItems(contents), ...listBodyItems(bodyBlocks, isBodyExpanded)],
     [bodyBlocks, isBodyExpanded, contents],
   );
   const sdiHeading = sdiMessage && t(`documentDetail.sdi.types.${sdiMessage.type}`);
@@ -100,7 +101,7 @@ export function DetailList({ detail, onShowAllContents }: DetailListProps) {
       getItemType={(item) => item.type}
       renderItem={renderItem}
       contentContainerStyle={contentPadding}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListHeaderComponent={
         <View className="gap-3">
           <DetailSummary

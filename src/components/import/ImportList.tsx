@@ -16,7 +16,7 @@ import { ImportSummaryCard } from './ImportSummaryCard';
 import { PendingFileRow } from './PendingFileRow';
 
 /** Rows change in place and a filter replaces them all, so there is no position to maintain. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function ImportList({ notice }: { notice: ReactNode }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function ImportList({ notice }: { notice: ReactNode }) {
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       contentContainerStyle={contentPadding}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           {notice}

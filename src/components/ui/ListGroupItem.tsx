@@ -20,16 +20,18 @@ export function getGroupPosition(index: number, rowCount: number): GroupPosition
 
 interface ListGroupItemProps {
   position: GroupPosition;
+  /** False for a slice that continues the content above it. */
+  hasDivider?: boolean;
   children: ReactNode;
 }
 
 /** One row's slice of a ListGroup card, for virtualised lists that render rows separately. */
-export function ListGroupItem({ position, children }: ListGroupItemProps) {
+export function ListGroupItem({ position, hasDivider = true, children }: ListGroupItemProps) {
   return (
     <View
       className={`overflow-hidden border-x border-border bg-surface ${POSITION_CLASSES[position]}`}
     >
-      {(position === 'middle' || position === 'last') && <Divider className="mx-4" />}
+      {hasDivider && (position === 'middle' || position === 'last') && <Divider className="mx-4" />}
       {children}
     </View>
   );
