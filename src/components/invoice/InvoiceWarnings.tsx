@@ -5,6 +5,7 @@ import type { InvoiceDetail } from '@/services/invoices/invoice.types';
 import { describeReasons, findActiveRejection } from '@/services/invoices/sdi-rejection';
 import type { WarningView } from '@/services/invoices/warning-view';
 
+import { IBAN_WARNING_TONES } from '../payments/IbanWarnings';
 import { Banner } from '../ui/Banner';
 
 interface InvoiceWarningsProps {
@@ -17,6 +18,9 @@ export function InvoiceWarnings({ invoice, warnings }: InvoiceWarningsProps) {
   const openDocument = useOpenDocument();
   const rejection = findActiveRejection(invoice.sdiHistory);
   const copy = invoice.copies.find(({ isReviewed }) => !isReviewed);
+  // The full warning and its action stay beside the IBAN, below the first screen.
+  const ibanWarning =
+    invoice.document.paymentStatus === 'paid' ? undefined : invoice.ibanWarnings[0];
   const compareAction = copy && {
     label: t('invoice.warnings.compare'),
     onPress: () => openDocument({ id: copy.documentId, format: 'invoice-copy' }),
@@ -33,6 +37,12 @@ export function InvoiceWarnings({ invoice, warnings }: InvoiceWarningsProps) {
             label: t('invoice.sdi.openReceipt'),
             onPress: () => openDocument({ id: rejection.documentId, format: 'sdi-message' }),
           }}
+        />
+      )}
+      {ibanWarning && (
+        <Banner
+          tone={IBAN_WARNING_TONES[ibanWarning.type]}
+          message={t(`payments.iban.notices.${ibanWarning.type}`)}
         />
       )}
       {warnings.map(({ type, title, message }) => (

@@ -5,6 +5,8 @@ import type { IbanWarning } from '@/services/payments/iban-rules';
 
 import { Banner } from '../ui/Banner';
 
+export const IBAN_WARNING_TONES = { 'iban-invalid': 'danger', 'iban-changed': 'warning' } as const;
+
 interface IbanWarningsProps {
   warnings: readonly IbanWarning[];
   onConfirm: (iban: string) => void;
@@ -18,7 +20,7 @@ export function IbanWarnings({ warnings, onConfirm }: IbanWarningsProps) {
     return (
       <Banner
         key={type + warning.iban}
-        tone={type === 'iban-invalid' ? 'danger' : 'warning'}
+        tone={IBAN_WARNING_TONES[warning.type]}
         title={title}
         message={message}
         action={{ label: t('payments.iban.confirm'), onPress: () => onConfirm(warning.iban) }}

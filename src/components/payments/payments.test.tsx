@@ -81,6 +81,17 @@ describe('the payment section', () => {
     expect(device.clipboardText).toBe(OTHER_IBAN);
   });
 
+  it('announces a changed IBAN at the top until the invoice is paid', async () => {
+    await openLaterInvoice(CHANGED_IBAN);
+    const notice = 'The IBAN differs from earlier invoices.';
+    expect(screen.getByText(notice)).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Paid' }));
+    await findSelectedStatus('Paid');
+
+    expect(screen.queryByText(notice)).toBeNull();
+  });
+
   it('explains a direct debit and offers no transfer', async () => {
     await openLaterInvoice({ payments: [{ method: 'MP19' }] });
 

@@ -51,6 +51,10 @@ export const paymentsText = {
       '{{count}} earlier invoices used one ending in {{previousEnding}}; this one ends in {{ending}}. Check with them before you pay.',
     changedBankMessage:
       'Earlier invoices used {{previousIban}}, which only ends the same way. Check with them before you pay.',
+    notices: {
+      'iban-invalid': 'The invoice’s IBAN is not valid.',
+      'iban-changed': 'The IBAN differs from earlier invoices.',
+    },
     confirm: 'This IBAN is correct',
     confirmTitle: 'Is this IBAN correct?',
     confirmMessage: '{{iban}}\n\nFaldone will no longer warn you about it for this supplier.',

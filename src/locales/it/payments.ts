@@ -53,6 +53,10 @@ export const paymentsText: typeof english = {
       'In {{count}} fatture precedenti finiva con {{previousEnding}}, qui con {{ending}}. Chiedi conferma al fornitore prima di pagare.',
     changedBankMessage:
       'Le fatture precedenti usavano {{previousIban}}, uguale solo nelle ultime cifre. Chiedi conferma al fornitore prima di pagare.',
+    notices: {
+      'iban-invalid': 'L’IBAN in fattura non è valido.',
+      'iban-changed': 'IBAN diverso dalle altre fatture.',
+    },
     confirm: 'Questo IBAN è corretto',
     confirmTitle: 'Questo IBAN è corretto?',
     confirmMessage: '{{iban}}\n\nFaldone non te lo segnalerà più per questo fornitore.',
