@@ -18,7 +18,7 @@ export const privacyText = {
       },
       preferences: {
         title: 'Preferences',
-        text: 'Language, appearance, sort order, app lock and the date you accepted the legal notes are stored unencrypted.',
+        text: 'Language, appearance, sort order, app lock, your last known subscription status and the date you accepted the legal notes are stored unencrypted.',
       },
       cache: {
         title: 'Temporary copies',

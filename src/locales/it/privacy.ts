@@ -20,7 +20,7 @@ export const privacyText: typeof english = {
       },
       preferences: {
         title: 'Preferenze',
-        text: 'Lingua, aspetto, ordinamento, blocco dell’app e data di accettazione delle note legali sono salvati in chiaro.',
+        text: 'Lingua, aspetto, ordinamento, blocco dell’app, ultimo stato dell’abbonamento e data di accettazione delle note legali sono salvati in chiaro.',
       },
       cache: {
         title: 'Copie temporanee',
