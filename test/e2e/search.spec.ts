@@ -35,10 +35,11 @@ test('the list pages to its end and keeps its position behind a document', async
     await expect(oldestHeader).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 30_000 });
   const row = page.getByRole('button', { name: /, 1\/2025, / });
-  await row.scrollIntoViewIfNeeded();
+  // The last row has to clear the tab bar, or the click itself scrolls.
+  await app.scrollBy(2000);
 
   // The browser build reports the end of a scroll 100 ms late, and a hidden list would report 0.
-  await page.waitForTimeout(300);
+  await page.waitForTimeout(1000);
   await row.click();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
