@@ -2,7 +2,6 @@ import { webcrypto } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 
 import type { TrustedList } from '@/parsers/trusted-list/trusted-list.types';
-import type { Subtle } from '@/platform/cryptography';
 import type { Platform } from '@/platform/platform';
 
 import { createFakes } from '../fakes';
@@ -20,7 +19,7 @@ export function createNodePlatform(rootDirectory: string) {
     ...createFakes({ readFile: (uri) => toPromise(() => readFileBytes(fileURLToPath(uri))) }),
     AdSlot: (() => null) as Platform['AdSlot'],
     cryptography: {
-      subtle: webcrypto.subtle as Subtle,
+      subtle: webcrypto.subtle,
       generateRandomBytes: (length: number) => webcrypto.getRandomValues(new Uint8Array(length)),
     },
     files: createNodeFiles(rootDirectory),

@@ -21,7 +21,7 @@ function buildPassphraseSchema(t: TFunction) {
     })
     .refine(({ passphrase, confirmation }) => passphrase === confirmation, {
       path: ['confirmation'],
-      message: t('backup.export.mismatch'),
+      error: t('backup.export.mismatch'),
     });
 }
 

@@ -37,8 +37,6 @@ export type ArchiveState =
   | { status: 'failed'; failure: ArchiveFailure }
   | { status: 'open'; archiveId: string; services: Services; isRestored: boolean };
 
-export type ArchiveService = ReturnType<typeof createArchiveService>;
-
 export function createArchiveService(platform: Platform, preferenceService: PreferenceService) {
   const storage = platform.files.persistent;
   const store = createStore<ArchiveState>(() => ({ status: 'closed' }));

@@ -18,8 +18,6 @@ export const MIN_PASSPHRASE_LENGTH = 10;
 
 const WORKING_DIRECTORY = 'backup';
 
-export type BackupService = ReturnType<typeof createBackupService>;
-
 export function createBackupService({ platform, database, originalService }: ServiceContext) {
   const storage = platform.files.temporary;
 
