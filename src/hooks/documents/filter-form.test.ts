@@ -22,8 +22,8 @@ describe('the filter form', () => {
   });
 
   it.each([
-    [{ minAmount: '12abc' }, 'minAmount', 'Write an amount such as 1234.56'],
-    [{ maxAmount: '-5' }, 'maxAmount', 'Write an amount such as 1234.56'],
+    [{ minAmount: '12abc' }, 'minAmount', 'Enter an amount such as 1234.56'],
+    [{ maxAmount: '-5' }, 'maxAmount', 'Enter an amount such as 1234.56'],
     [{ minAmount: '200', maxAmount: '0' }, 'maxAmount', 'The maximum is below the minimum'],
     [
       { choices: { dateRange: { from: '2026-02-01', to: '2026-01-31' } } },
