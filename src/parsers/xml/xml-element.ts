@@ -6,14 +6,19 @@ type XmlNode = Readonly<Record<string, XmlElement | string | undefined>>;
 /** An element is the list of its children. Attributes are not kept. */
 export type XmlElement = readonly XmlNode[];
 
+// A loop, since a callback for each node is a measurable part of an import without a JIT.
+function findChild(element: XmlElement, name: string): XmlElement | null {
+  for (const node of element) {
+    const child = node[name];
+    if (typeof child === 'object') return child;
+  }
+  return null;
+}
+
 /** Follows `path` through the first child of each local name. */
 export function getChild(parent: XmlElement | null, ...path: string[]): XmlElement | null {
   let element = parent;
-  for (const name of path) {
-    const child = element?.find((node) => node[name] !== undefined)?.[name];
-    if (typeof child !== 'object') return null;
-    element = child;
-  }
+  for (const name of path) element &&= findChild(element, name);
   return element;
 }
 
