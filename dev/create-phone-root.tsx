@@ -8,7 +8,7 @@ import { runBackgroundMailSync } from '@/services/mail/background-sync';
 
 import { createFakeAds } from './ads.fake';
 import { createFakeBilling } from './billing.fake';
-import type { SigningSubtle } from './builders/certificate-signature';
+import type { SigningSubtle } from '../test/builders/certificate-signature';
 import { createCommonControls } from './control-panel/common-controls';
 import { createDevSession } from './dev-session';
 import { DevApp } from './DevApp';

@@ -9,7 +9,7 @@ import {
 } from '@/platform/mail-client';
 import { toAccountValues, type MailAccountValues } from '@/services/mail/mail-account.schema';
 
-import type { SigningSubtle } from './builders/certificate-signature';
+import type { SigningSubtle } from '../test/builders/certificate-signature';
 import { buildSampleMessages } from './samples/build-sample-messages';
 
 /** The fake accepts only this username, password and folder, on any host. */

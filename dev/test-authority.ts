@@ -3,7 +3,7 @@ import { readName, toNameKey } from '@/parsers/cades/distinguished-name';
 import { OID } from '@/parsers/cades/oids';
 import type { TrustedAuthority, TrustedList } from '@/parsers/trusted-list/trusted-list.types';
 
-import { encodeName } from './builders/certificate-der';
+import { encodeName } from '../test/builders/certificate-der';
 import { TEST_KEYS, type TestKey } from './test-authority-keys';
 
 /** The subject or the issuer of an invented certificate. */

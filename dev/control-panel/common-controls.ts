@@ -1,6 +1,6 @@
 import type { FakeAds } from '../ads.fake';
 import type { BillingOutcome, FakeBilling } from '../billing.fake';
-import type { SigningSubtle } from '../builders/certificate-signature';
+import type { SigningSubtle } from '../../test/builders/certificate-signature';
 import type { DevSession } from '../dev-session';
 import { TEST_MAIL_ACCOUNT, type FakeMailClient, type MailOutcome } from '../mail.fake';
 import type { Control, Controls } from './control.types';

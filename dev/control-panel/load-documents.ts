@@ -1,8 +1,8 @@
 import { addCalendarDays, toIsoDate } from '@/lib/dates';
 
-import type { SigningSubtle } from '../builders/certificate-signature';
-import { buildPec } from '../builders/email';
-import { buildInvoiceBytes } from '../builders/invoice';
+import type { SigningSubtle } from '../../test/builders/certificate-signature';
+import { buildPec } from '../../test/builders/email';
+import { buildInvoiceBytes } from '../../test/builders/invoice';
 import type { DevSession } from '../dev-session';
 import { createIncomingFile } from '../file-picker.fake';
 import { buildSampleFiles, SAMPLE_OWN_VAT_ID } from '../samples/build-sample-files';

@@ -1,13 +1,13 @@
 import type { Bytes } from '@/lib/bytes';
 import { addCalendarDays, countDaysBetween, type IsoDate } from '@/lib/dates';
 
-import type { SigningSubtle } from '../builders/certificate-signature';
-import { buildEmail, buildPec } from '../builders/email';
-import { buildEnvelope } from '../builders/envelope';
-import { buildInvoiceBytes } from '../builders/invoice';
-import { buildPdf } from '../builders/pdf';
-import { buildPortalMetadataBytes, buildSdiReceiptBytes } from '../builders/sdi';
-import { buildZip } from '../builders/zip';
+import type { SigningSubtle } from '../../test/builders/certificate-signature';
+import { buildEmail, buildPec } from '../../test/builders/email';
+import { buildEnvelope } from '../../test/builders/envelope';
+import { buildInvoiceBytes } from '../../test/builders/invoice';
+import { buildPdf } from '../../test/builders/pdf';
+import { buildPortalMetadataBytes, buildSdiReceiptBytes } from '../../test/builders/sdi';
+import { buildZip } from '../../test/builders/zip';
 import { listIssuedInvoices } from './issued-invoices';
 import { listReceivedInvoices } from './received-invoices';
 import { PARTIES, SIGNERS } from './sample-parties';

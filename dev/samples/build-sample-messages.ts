@@ -1,11 +1,11 @@
 import type { Bytes } from '@/lib/bytes';
 
-import type { SigningSubtle } from '../builders/certificate-signature';
-import { buildEmail, buildPec } from '../builders/email';
-import { buildEnvelope } from '../builders/envelope';
-import { buildInvoiceBytes } from '../builders/invoice';
-import type { PartyOptions } from '../builders/invoice-options';
-import { buildPdf } from '../builders/pdf';
+import type { SigningSubtle } from '../../test/builders/certificate-signature';
+import { buildEmail, buildPec } from '../../test/builders/email';
+import { buildEnvelope } from '../../test/builders/envelope';
+import { buildInvoiceBytes } from '../../test/builders/invoice';
+import type { PartyOptions } from '../../test/builders/invoice-options';
+import { buildPdf } from '../../test/builders/pdf';
 import { PARTIES } from './sample-parties';
 
 const SENT_AT = '2027-01-08T09:15:00.000Z';

@@ -1,6 +1,10 @@
 import { addCalendarDays, type IsoDate } from '@/lib/dates';
 
-import { buildInvoiceBytes, DEFAULT_SUPPLIER, type InvoiceOptions } from '../builders/invoice';
+import {
+  buildInvoiceBytes,
+  DEFAULT_SUPPLIER,
+  type InvoiceOptions,
+} from '../../test/builders/invoice';
 import { PARTIES } from './sample-parties';
 import type { SampleFile } from './sample.types';
 

@@ -1,6 +1,6 @@
 import { addCalendarDays, type IsoDate } from '@/lib/dates';
 
-import type { PartyOptions } from '../builders/invoice-options';
+import type { PartyOptions } from '../../test/builders/invoice-options';
 import { IBANS, PARTIES, SIGNERS } from './sample-parties';
 import type { SampleInvoice } from './sample.types';
 

@@ -1,7 +1,7 @@
 import { addCalendarDays, type IsoDate } from '@/lib/dates';
 
-import type { LineOptions } from '../builders/invoice-options';
-import { buildPdf } from '../builders/pdf';
+import type { LineOptions } from '../../test/builders/invoice-options';
+import { buildPdf } from '../../test/builders/pdf';
 import { IBANS, PARTIES, SIGNERS } from './sample-parties';
 import type { SampleInvoice } from './sample.types';
 

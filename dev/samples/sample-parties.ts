@@ -1,4 +1,4 @@
-import type { PartyOptions } from '../builders/invoice-options';
+import type { PartyOptions } from '../../test/builders/invoice-options';
 
 // Every name, address and identifier is invented. The check digits are valid.
 

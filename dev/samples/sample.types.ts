@@ -1,8 +1,8 @@
 import type { Bytes } from '@/lib/bytes';
 import type { IsoDate } from '@/lib/dates';
 
-import type { EnvelopeOptions } from '../builders/envelope';
-import type { InvoiceOptions, PartyOptions } from '../builders/invoice-options';
+import type { EnvelopeOptions } from '../../test/builders/envelope';
+import type { InvoiceOptions, PartyOptions } from '../../test/builders/invoice-options';
 
 export interface SampleFile {
   name: string;

@@ -4,8 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { buildCertificate } from '../../dev/builders/certificate';
-import { buildTrustedListXml } from '../../dev/builders/certificate-trusted-list';
+import { buildCertificate } from '../../test/builders/certificate';
+import { buildTrustedListXml } from '../../test/builders/certificate-trusted-list';
 import { buildTrustedAuthority, TEST_AUTHORITY } from '../../dev/test-authority';
 import { writeTrustedList } from './write-trusted-list';
 

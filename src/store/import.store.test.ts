@@ -1,9 +1,9 @@
 import { MAX_FILES_PER_BATCH } from '@/constants/limits';
 
-import { buildEmail } from '../../dev/builders/email';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
-import { buildZip } from '../../dev/builders/zip';
-import { createIncomingFile } from '../../dev/file-picker.fake';
+import { buildEmail } from '../../test/builders/email';
+import { buildInvoiceBytes } from '../../test/builders/invoice';
+import { buildZip } from '../../test/builders/zip';
+import { createIncomingFile } from '../../test/support/stand-ins';
 import { buildInvoiceFile, createTestServices } from '../../test/support/test-services';
 import { resetArchiveStores } from './archive-store';
 import { listResults, summarizeImport } from './import-progress';

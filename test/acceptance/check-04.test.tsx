@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
-import { buildPdf } from '../../dev/builders/pdf';
-import { buildZip } from '../../dev/builders/zip';
+import { buildInvoiceBytes } from '../builders/invoice';
+import { buildPdf } from '../builders/pdf';
+import { buildZip } from '../builders/zip';
 import { createIncomingFile } from '../../dev/file-picker.fake';
 import { pickFiles } from '../support/import-screen';
 import { renderApp } from '../support/render-app';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes } from '../builders/invoice';
 import { createIncomingFile } from '../../dev/file-picker.fake';
 import { replaceBytes } from '../support/envelopes';
 import { pickFiles } from '../support/import-screen';

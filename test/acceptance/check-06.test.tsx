@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEmail } from '../../dev/builders/email';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
+import { buildEmail } from '../builders/email';
+import { buildInvoiceBytes } from '../builders/invoice';
 import { createIncomingFile } from '../../dev/file-picker.fake';
 import { pickFiles } from '../support/import-screen';
 import { pressButton } from '../support/press-button';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes } from '../builders/invoice';
 import { getPrintedText } from '../support/exports';
 import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';

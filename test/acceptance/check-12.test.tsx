@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes } from '../builders/invoice';
 import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
 import { createTestServices, importFile } from '../support/test-services';

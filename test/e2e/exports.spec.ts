@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { buildEmail } from '../../dev/builders/email';
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes, type InvoiceOptions } from '../../dev/builders/invoice';
+import { buildEmail } from '../builders/email';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes, type InvoiceOptions } from '../builders/invoice';
 import { test } from './preview';
 import type { Preview } from './preview-driver';
 import { printLastHtml } from './print-pdf';

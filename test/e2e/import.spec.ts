@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
-import { buildZip } from '../../dev/builders/zip';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes } from '../builders/invoice';
+import { buildZip } from '../builders/zip';
 import { test } from './preview';
 
 test('a picked P7M shows its two invoices and a Valid report', async ({ openApp, page }) => {

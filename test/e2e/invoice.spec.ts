@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
+import { buildInvoiceBytes } from '../builders/invoice';
 import { test } from './preview';
 
 test('pays the first instalment from the Pay sheet', async ({ openApp, page }) => {

@@ -1,8 +1,8 @@
-import { buildEmail } from '../../dev/builders/email';
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
-import { buildPortalMetadataBytes } from '../../dev/builders/sdi';
-import { buildZip } from '../../dev/builders/zip';
+import { buildEmail } from '../builders/email';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes } from '../builders/invoice';
+import { buildPortalMetadataBytes } from '../builders/sdi';
+import { buildZip } from '../builders/zip';
 import { countOriginalFiles, countRows } from '../support/archive-contents';
 
 const INVOICE_COUNT = 30;

@@ -1,5 +1,5 @@
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes } from '../builders/invoice';
 import { buildInvoicePec, createMailServices, listInvoiceNumbers } from '../support/mail';
 import { startDovecot, type Dovecot } from './dovecot';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes, DEFAULT_IBAN } from '../../dev/builders/invoice';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes, DEFAULT_IBAN } from '../builders/invoice';
 import { listFilesRecursively } from '../support/archive-contents';
 import { createTestServices, importFile } from '../support/test-services';
 

@@ -5,9 +5,9 @@ import { inspect } from 'node:util';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createFakeAds } from '../../dev/ads.fake';
-import { buildPec } from '../../dev/builders/email';
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes, DEFAULT_IBAN } from '../../dev/builders/invoice';
+import { buildPec } from '../builders/email';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes, DEFAULT_IBAN } from '../builders/invoice';
 import { createIncomingFile } from '../../dev/file-picker.fake';
 import { listFilesRecursively } from '../support/archive-contents';
 import { pressButton } from '../support/press-button';

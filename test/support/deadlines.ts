@@ -1,7 +1,7 @@
 import type { Services } from '@/services/create-services';
 import type { DeadlineInput } from '@/services/deadlines/deadline.types';
 
-import type { InvoiceOptions } from '../../dev/builders/invoice-options';
+import type { InvoiceOptions } from '../builders/invoice-options';
 import { importInvoice } from './test-services';
 
 const buildDeadlineInput = (values: Partial<DeadlineInput> = {}): DeadlineInput => ({

@@ -3,7 +3,7 @@ import type { Bytes } from '@/lib/bytes';
 import type { VerificationOptions } from '@/parsers/cades/check-signer';
 import { openEnvelope } from '@/parsers/cades/open-envelope';
 
-import { buildEnvelope, type EnvelopeOptions } from '../../dev/builders/envelope';
+import { buildEnvelope, type EnvelopeOptions } from '../builders/envelope';
 import { TEST_TRUSTED_LIST } from '../../dev/test-authority';
 
 export const CONTENT = fromBinaryString('<Fattura>Totale 122.00 \xe0\x80\x00\x00</Fattura>');

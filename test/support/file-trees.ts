@@ -4,12 +4,12 @@ import fc from 'fast-check';
 
 import type { Bytes } from '@/lib/bytes';
 
-import { buildEmail } from '../../dev/builders/email';
-import { buildEnvelope } from '../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
-import { buildPdf } from '../../dev/builders/pdf';
-import { buildSdiReceiptBytes } from '../../dev/builders/sdi';
-import { buildZip } from '../../dev/builders/zip';
+import { buildEmail } from '../builders/email';
+import { buildEnvelope } from '../builders/envelope';
+import { buildInvoiceBytes } from '../builders/invoice';
+import { buildPdf } from '../builders/pdf';
+import { buildSdiReceiptBytes } from '../builders/sdi';
+import { buildZip } from '../builders/zip';
 
 const INVOICE_FILES = {
   'first.xml': buildInvoiceBytes({ number: '1' }),

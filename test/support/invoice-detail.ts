@@ -1,6 +1,6 @@
 import type { Services } from '@/services/create-services';
 
-import type { InvoiceOptions } from '../../dev/builders/invoice';
+import type { InvoiceOptions } from '../builders/invoice';
 import { createTestServices, importInvoice } from './test-services';
 
 export const OTHER_IBAN = 'DE89370400440532013000';

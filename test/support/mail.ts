@@ -2,8 +2,8 @@ import type { Services } from '@/services/create-services';
 import type { MailAccountValues } from '@/services/mail/mail-account.schema';
 import type { MailClient } from '@/platform/mail-client';
 
-import { buildPec } from '../../dev/builders/email';
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
+import { buildPec } from '../builders/email';
+import { buildInvoiceBytes } from '../builders/invoice';
 import { TEST_MAIL_ACCOUNT } from '../../dev/mail.fake';
 import { activatePro } from './activate-pro';
 import { createTestServices } from './test-services';

@@ -2,7 +2,7 @@ import type { ParsedInvoice } from '@/parsers/fatturapa/fatturapa.types';
 import { parseInvoices } from '@/parsers/fatturapa/parse-invoices';
 import { parseXml, type XmlDocument } from '@/parsers/xml/parse-xml';
 
-import { buildInvoiceXml, type InvoiceOptions } from '../../dev/builders/invoice';
+import { buildInvoiceXml, type InvoiceOptions } from '../builders/invoice';
 
 /** Produces a file that the builder's options cannot describe. */
 export type SourceEdit = [pattern: string | RegExp, replacement: string];

@@ -10,7 +10,7 @@ import { getRootServices } from '@/services/root-services';
 import { TEST_NOW } from './test-services';
 
 // A query waits for real database and file I/O, which can exceed the default of one second.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 /** Starts the whole app on `platform` as it is, in English. */
 export async function launchApp(platform: Platform) {

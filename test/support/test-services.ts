@@ -1,5 +1,5 @@
-import { buildInvoiceBytes } from '../../dev/builders/invoice';
-import type { InvoiceOptions } from '../../dev/builders/invoice-options';
+import { buildInvoiceBytes } from '../builders/invoice';
+import type { InvoiceOptions } from '../builders/invoice-options';
 import { createIncomingFile } from '../../dev/file-picker.fake';
 import { createTemporaryInstall, openServices } from '../../dev/node/temporary-archive';
 import type { Services } from '@/services/create-services';

@@ -1,4 +1,4 @@
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
 import { defineScene } from '../define-scene';
 
 const LONG_PRESS = { delay: 700 };

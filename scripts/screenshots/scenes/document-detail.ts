@@ -1,9 +1,9 @@
-import { buildEmail, buildPec } from '../../../dev/builders/email';
-import { buildEnvelope } from '../../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { buildPdf } from '../../../dev/builders/pdf';
-import { buildSdiReceiptBytes } from '../../../dev/builders/sdi';
-import { buildZip } from '../../../dev/builders/zip';
+import { buildEmail, buildPec } from '../../../test/builders/email';
+import { buildEnvelope } from '../../../test/builders/envelope';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { buildPdf } from '../../../test/builders/pdf';
+import { buildSdiReceiptBytes } from '../../../test/builders/sdi';
+import { buildZip } from '../../../test/builders/zip';
 import { defineScene } from '../define-scene';
 
 const INVOICE_FILE_NAME = 'IT04512870231_0418.xml.p7m';

@@ -1,10 +1,10 @@
 import type { Bytes } from '@/lib/bytes';
 
-import { buildEmail } from '../../../dev/builders/email';
-import { buildEnvelope } from '../../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { buildPdf } from '../../../dev/builders/pdf';
-import { buildZip } from '../../../dev/builders/zip';
+import { buildEmail } from '../../../test/builders/email';
+import { buildEnvelope } from '../../../test/builders/envelope';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { buildPdf } from '../../../test/builders/pdf';
+import { buildZip } from '../../../test/builders/zip';
 import { defineScene } from '../define-scene';
 
 const buildInvoice = (number: string) => buildInvoiceBytes({ number, date: '2026-11-02' });

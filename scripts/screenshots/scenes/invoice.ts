@@ -1,6 +1,6 @@
-import { buildInvoiceBytes, type InvoiceOptions } from '../../../dev/builders/invoice';
-import { buildPdf } from '../../../dev/builders/pdf';
-import { buildSdiReceiptBytes } from '../../../dev/builders/sdi';
+import { buildInvoiceBytes, type InvoiceOptions } from '../../../test/builders/invoice';
+import { buildPdf } from '../../../test/builders/pdf';
+import { buildSdiReceiptBytes } from '../../../test/builders/sdi';
 import { defineScene } from '../define-scene';
 
 type SceneContext = Parameters<Parameters<typeof defineScene>[2]>[0];

@@ -1,4 +1,4 @@
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
 import { defineScene } from '../define-scene';
 
 defineScene('main', { documents: 'samples' }, async ({ app, page, t, capture }) => {

@@ -1,6 +1,6 @@
-import { buildCertificate } from '../../../dev/builders/certificate';
-import { buildEnvelope, type EnvelopeOptions } from '../../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
+import { buildCertificate } from '../../../test/builders/certificate';
+import { buildEnvelope, type EnvelopeOptions } from '../../../test/builders/envelope';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
 import { defineScene } from '../define-scene';
 
 const ENVELOPES: Record<string, EnvelopeOptions> = {

@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { createFakeAds } from '../../../dev/ads.fake';
+import { createFakeAds } from '../../../test/support/stand-ins';
 import { activatePro } from '../../../test/support/activate-pro';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { DEFAULT_IBAN, type InvoiceOptions } from '../../../dev/builders/invoice';
+import { DEFAULT_IBAN, type InvoiceOptions } from '../../../test/builders/invoice';
 import { OTHER_IBAN } from '../../../test/support/invoice-detail';
 import { openInvoice } from '../../../test/support/invoice-screen';
 import { pressButton } from '../../../test/support/press-button';

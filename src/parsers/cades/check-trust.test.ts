@@ -1,11 +1,11 @@
-import { buildCertificate, type CertificateOptions } from '../../../dev/builders/certificate';
+import { buildCertificate, type CertificateOptions } from '../../../test/builders/certificate';
 import {
   buildTrustedAuthority,
   TEST_AUTHORITY,
+  TEST_KEYS,
   TEST_TRUSTED_LIST,
   UNLISTED_AUTHORITY,
-} from '../../../dev/test-authority';
-import { TEST_KEYS } from '../../../dev/test-authority-keys';
+} from '../../../test/support/stand-ins';
 import { signAndOpen } from '../../../test/support/envelopes';
 import type { TrustedAuthority } from '../trusted-list/trusted-list.types';
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { fromBinaryString, toBinaryString } from '@/lib/binary-string';
 import type { Bytes } from '@/lib/bytes';
 
-import { buildEnvelope, type EnvelopeOptions } from '../../../dev/builders/envelope';
+import { buildEnvelope, type EnvelopeOptions } from '../../../test/builders/envelope';
 import { CONTENT, openTestEnvelope, replaceBytes } from '../../../test/support/envelopes';
 import { ParseError } from '../parse-error';
 import { readChildren, TAG } from './ber';

@@ -1,5 +1,5 @@
-import { buildCertificate } from '../../../dev/builders/certificate';
-import { TEST_AUTHORITY } from '../../../dev/test-authority';
+import { buildCertificate } from '../../../test/builders/certificate';
+import { TEST_AUTHORITY } from '../../../test/support/stand-ins';
 import { describeXadesSignature } from './describe-xades';
 
 describe('describeXadesSignature', () => {

@@ -1,7 +1,7 @@
 import { fromBinaryString, toBinaryString } from '@/lib/binary-string';
 
-import { buildCertificate } from '../../../dev/builders/certificate';
-import { buildEnvelope, type EnvelopeOptions } from '../../../dev/builders/envelope';
+import { buildCertificate } from '../../../test/builders/certificate';
+import { buildEnvelope, type EnvelopeOptions } from '../../../test/builders/envelope';
 import { CONTENT } from '../../../test/support/envelopes';
 import { isEnvelope } from './detect-envelope';
 

@@ -1,8 +1,8 @@
 import { fromBinaryString, toBinaryString } from '@/lib/binary-string';
 
-import { buildCertificate } from '../../../dev/builders/certificate';
-import { buildEnvelope, type EnvelopeOptions } from '../../../dev/builders/envelope';
-import { TEST_TRUSTED_LIST, UNLISTED_AUTHORITY } from '../../../dev/test-authority';
+import { buildCertificate } from '../../../test/builders/certificate';
+import { buildEnvelope, type EnvelopeOptions } from '../../../test/builders/envelope';
+import { TEST_TRUSTED_LIST, UNLISTED_AUTHORITY } from '../../../test/support/stand-ins';
 import {
   CONTENT,
   openTestEnvelope,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type { Bytes } from '@/lib/bytes';
 
-import { buildEmail, buildPec } from '../../../dev/builders/email';
+import { buildEmail, buildPec } from '../../../test/builders/email';
 import { parseEmail } from './parse-email';
 
 const encodeText = (text: string) => new TextEncoder().encode(text);

@@ -1,7 +1,7 @@
 import { MAX_CONTAINER_DEPTH } from '@/constants/limits';
 import type { Bytes } from '@/lib/bytes';
 
-import { buildEmail, buildPec } from '../../../dev/builders/email';
+import { buildEmail, buildPec } from '../../../test/builders/email';
 import { parseEmail } from './parse-email';
 
 const INNER = {

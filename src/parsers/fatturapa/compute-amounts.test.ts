@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { sumCents, toDecimalString } from '@/lib/money';
 
-import { DEFAULT_SUPPLIER, type InvoiceOptions } from '../../../dev/builders/invoice';
+import { DEFAULT_SUPPLIER, type InvoiceOptions } from '../../../test/builders/invoice';
 import {
   parseBuiltInvoice,
   removeElements,

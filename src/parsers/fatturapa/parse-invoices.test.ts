@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildInvoiceBytes, DEFAULT_IBAN, DEFAULT_SUPPLIER } from '../../../dev/builders/invoice';
+import { buildInvoiceBytes, DEFAULT_IBAN, DEFAULT_SUPPLIER } from '../../../test/builders/invoice';
 import {
   parseBuiltInvoice,
   parseBuiltXml,

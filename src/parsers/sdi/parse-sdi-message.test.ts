@@ -1,4 +1,4 @@
-import { buildPortalMetadataBytes, buildSdiReceiptBytes } from '../../../dev/builders/sdi';
+import { buildPortalMetadataBytes, buildSdiReceiptBytes } from '../../../test/builders/sdi';
 import { parseXml } from '../xml/parse-xml';
 import { isSdiRoot, parseSdiMessage } from './parse-sdi-message';
 

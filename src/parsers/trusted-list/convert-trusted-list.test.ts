@@ -1,9 +1,9 @@
-import { buildCertificate } from '../../../dev/builders/certificate';
+import { buildCertificate } from '../../../test/builders/certificate';
 import {
   buildTrustedListXml,
   type ListedService,
-} from '../../../dev/builders/certificate-trusted-list';
-import { buildTrustedAuthority, TEST_AUTHORITY } from '../../../dev/test-authority';
+} from '../../../test/builders/certificate-trusted-list';
+import { buildTrustedAuthority, TEST_AUTHORITY } from '../../../test/support/stand-ins';
 import { convertTrustedList } from './convert-trusted-list';
 
 async function buildXml(...services: Partial<ListedService>[]) {

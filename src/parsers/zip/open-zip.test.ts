@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { MAX_ENTRIES_PER_BATCH, MEBIBYTE } from '@/constants/limits';
 import { type Bytes, concatBytes } from '@/lib/bytes';
 
-import { buildZip } from '../../../dev/builders/zip';
+import { buildZip } from '../../../test/builders/zip';
 import { ParseError } from '../parse-error';
 import { isZip } from './detect-zip';
 import { openZip } from './open-zip';

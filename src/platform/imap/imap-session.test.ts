@@ -1,6 +1,8 @@
-import { startImapServer } from '../../../dev/node/imap-server';
-import { createNodeSocketConnector } from '../../../dev/node/mail-socket';
-import { createTlsCertificate } from '../../../dev/node/tls-certificate';
+import {
+  createNodeSocketConnector,
+  createTlsCertificate,
+  startImapServer,
+} from '../../../test/support/stand-ins';
 import { replyTo, startImapFixture } from '../../../test/support/imap';
 import { createImapClient } from './imap-client';
 

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { getRootServices } from '@/services/root-services';
 
-import { createIncomingFile } from '../../../dev/file-picker.fake';
+import { createIncomingFile } from '../../../test/support/stand-ins';
 import { exportBackupBytes, PASSPHRASE } from '../../../test/support/backup';
 import { pressButton } from '../../../test/support/press-button';
 import { launchApp, renderApp } from '../../../test/support/render-app';

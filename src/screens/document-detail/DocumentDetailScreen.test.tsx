@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildEmail } from '../../../dev/builders/email';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { buildPdf } from '../../../dev/builders/pdf';
+import { buildEmail } from '../../../test/builders/email';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { buildPdf } from '../../../test/builders/pdf';
 import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices, importFile } from '../../../test/support/test-services';

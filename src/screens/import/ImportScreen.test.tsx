@@ -3,9 +3,9 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { MAX_FILES_PER_BATCH } from '@/constants/limits';
 import { DISCLAIMER_VERSION } from '@/services/legal/disclaimer';
 
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { buildZip } from '../../../dev/builders/zip';
-import { createIncomingFile } from '../../../dev/file-picker.fake';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { buildZip } from '../../../test/builders/zip';
+import { createIncomingFile } from '../../../test/support/stand-ins';
 import { pickFiles } from '../../../test/support/import-screen';
 import { pressButton } from '../../../test/support/press-button';
 import { launchApp, renderApp } from '../../../test/support/render-app';

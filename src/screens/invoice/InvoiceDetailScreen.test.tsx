@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildSdiReceiptBytes } from '../../../dev/builders/sdi';
+import { buildSdiReceiptBytes } from '../../../test/builders/sdi';
 import { openInvoice } from '../../../test/support/invoice-screen';
 import { OTHER_IBAN } from '../../../test/support/invoice-detail';
 import { pressButton } from '../../../test/support/press-button';

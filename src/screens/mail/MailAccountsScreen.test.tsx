@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
-import { TEST_MAIL_ACCOUNT } from '../../../dev/mail.fake';
+import { TEST_MAIL_ACCOUNT } from '../../../test/support/stand-ins';
 import { expirePro } from '../../../test/support/activate-pro';
 import {
   buildInvoicePec,

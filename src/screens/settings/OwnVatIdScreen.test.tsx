@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { DEFAULT_CUSTOMER } from '../../../dev/builders/invoice';
+import { DEFAULT_CUSTOMER } from '../../../test/builders/invoice';
 import { pressButton } from '../../../test/support/press-button';
 import { renderApp } from '../../../test/support/render-app';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';

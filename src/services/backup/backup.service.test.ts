@@ -1,5 +1,4 @@
-import { buildSampleFiles } from '../../../dev/samples/build-sample-files';
-import { createIncomingFile } from '../../../dev/file-picker.fake';
+import { buildSampleFiles, createIncomingFile } from '../../../test/support/stand-ins';
 import { countRows, listFilesRecursively } from '../../../test/support/archive-contents';
 import {
   dumpArchive,

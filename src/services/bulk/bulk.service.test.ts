@@ -1,4 +1,4 @@
-import type { InvoiceOptions } from '../../../dev/builders/invoice-options';
+import type { InvoiceOptions } from '../../../test/builders/invoice-options';
 import { activatePro, expirePro } from '../../../test/support/activate-pro';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 import { RECORD_CHUNK_SIZE } from './bulk.service';

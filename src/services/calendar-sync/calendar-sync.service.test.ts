@@ -1,4 +1,4 @@
-import { DEFAULT_CUSTOMER, DEFAULT_SUPPLIER } from '../../../dev/builders/invoice';
+import { DEFAULT_CUSTOMER, DEFAULT_SUPPLIER } from '../../../test/builders/invoice';
 import { activatePro, expirePro } from '../../../test/support/activate-pro';
 import {
   createSyncingServices,

@@ -1,4 +1,4 @@
-import { DEFAULT_IBAN, DEFAULT_SUPPLIER } from '../../../dev/builders/invoice';
+import { DEFAULT_IBAN, DEFAULT_SUPPLIER } from '../../../test/builders/invoice';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 
 const buildContact = (fields = {}) => ({

@@ -1,4 +1,4 @@
-import { DEFAULT_SUPPLIER } from '../../../dev/builders/invoice';
+import { DEFAULT_SUPPLIER } from '../../../test/builders/invoice';
 import { addDeadline, editDeadline, importInstalments } from '../../../test/support/deadlines';
 import { createTestServices } from '../../../test/support/test-services';
 

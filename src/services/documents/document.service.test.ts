@@ -1,8 +1,8 @@
-import { buildEmail } from '../../../dev/builders/email';
-import { buildEnvelope } from '../../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { buildSdiReceiptBytes } from '../../../dev/builders/sdi';
-import { buildZip } from '../../../dev/builders/zip';
+import { buildEmail } from '../../../test/builders/email';
+import { buildEnvelope } from '../../../test/builders/envelope';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { buildSdiReceiptBytes } from '../../../test/builders/sdi';
+import { buildZip } from '../../../test/builders/zip';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';
 
 describe('documentService.listContents', () => {

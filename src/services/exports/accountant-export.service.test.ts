@@ -1,13 +1,13 @@
 import { getPeriod } from '@/lib/periods';
 
-import { buildEnvelope } from '../../../dev/builders/envelope';
+import { buildEnvelope } from '../../../test/builders/envelope';
 import {
   buildInvoiceBytes,
   DEFAULT_CUSTOMER,
   DEFAULT_SUPPLIER,
   type InvoiceOptions,
-} from '../../../dev/builders/invoice';
-import { buildSdiReceiptBytes } from '../../../dev/builders/sdi';
+} from '../../../test/builders/invoice';
+import { buildSdiReceiptBytes } from '../../../test/builders/sdi';
 import { activatePro } from '../../../test/support/activate-pro';
 import { getPrintedText, readZipEntries } from '../../../test/support/exports';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';

@@ -1,6 +1,6 @@
-import { buildEmail } from '../../../dev/builders/email';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { buildPdf } from '../../../dev/builders/pdf';
+import { buildEmail } from '../../../test/builders/email';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { buildPdf } from '../../../test/builders/pdf';
 import { activatePro } from '../../../test/support/activate-pro';
 import { getPrintedText, readZipEntries } from '../../../test/support/exports';
 import {

@@ -1,10 +1,10 @@
 import { MAX_ENTRIES_PER_BATCH, MAX_FILE_SIZE } from '@/constants/limits';
 
-import { buildEmail, buildPec } from '../../../dev/builders/email';
-import { buildEnvelope } from '../../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { buildPdf } from '../../../dev/builders/pdf';
-import { buildZip } from '../../../dev/builders/zip';
+import { buildEmail, buildPec } from '../../../test/builders/email';
+import { buildEnvelope } from '../../../test/builders/envelope';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { buildPdf } from '../../../test/builders/pdf';
+import { buildZip } from '../../../test/builders/zip';
 import { countRows, listListedFileNames } from '../../../test/support/archive-contents';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';
 import { flattenResult } from './import-results';

@@ -1,8 +1,8 @@
 import { MAX_CONTAINER_DEPTH } from '@/constants/limits';
 
-import { buildEnvelope } from '../../../dev/builders/envelope';
-import { buildInvoiceBytes, buildInvoiceXml } from '../../../dev/builders/invoice';
-import { buildPdf } from '../../../dev/builders/pdf';
+import { buildEnvelope } from '../../../test/builders/envelope';
+import { buildInvoiceBytes, buildInvoiceXml } from '../../../test/builders/invoice';
+import { buildPdf } from '../../../test/builders/pdf';
 import { listListedFileNames } from '../../../test/support/archive-contents';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';
 

@@ -1,4 +1,4 @@
-import { buildInvoiceBytes, buildInvoiceXml } from '../../../dev/builders/invoice';
+import { buildInvoiceBytes, buildInvoiceXml } from '../../../test/builders/invoice';
 import { countOriginalFiles, countRows } from '../../../test/support/archive-contents';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';
 

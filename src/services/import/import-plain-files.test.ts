@@ -1,6 +1,6 @@
-import { buildEmail } from '../../../dev/builders/email';
-import { buildPdf } from '../../../dev/builders/pdf';
-import { buildZip } from '../../../dev/builders/zip';
+import { buildEmail } from '../../../test/builders/email';
+import { buildPdf } from '../../../test/builders/pdf';
+import { buildZip } from '../../../test/builders/zip';
 import { createTestServices, importFile } from '../../../test/support/test-services';
 
 it.each([

@@ -1,9 +1,9 @@
 import { MAX_FILE_SIZE, MAX_FILES_PER_BATCH } from '@/constants/limits';
 
-import { buildInvoiceBytes, buildInvoiceXml } from '../../../dev/builders/invoice';
-import { buildPdf } from '../../../dev/builders/pdf';
-import { buildZip } from '../../../dev/builders/zip';
-import { createIncomingFile } from '../../../dev/file-picker.fake';
+import { buildInvoiceBytes, buildInvoiceXml } from '../../../test/builders/invoice';
+import { buildPdf } from '../../../test/builders/pdf';
+import { buildZip } from '../../../test/builders/zip';
+import { createIncomingFile } from '../../../test/support/stand-ins';
 import { countOriginalFiles, countRows } from '../../../test/support/archive-contents';
 import {
   buildInvoiceFile,

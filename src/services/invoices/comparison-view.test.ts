@@ -1,7 +1,7 @@
 import { createFormatters } from '@/lib/format';
 import { getTranslator } from '@/locales/i18n';
 
-import type { InvoiceOptions } from '../../../dev/builders/invoice';
+import type { InvoiceOptions } from '../../../test/builders/invoice';
 import { parseBuiltInvoice } from '../../../test/support/parse-invoice';
 import { OTHER_IBAN } from '../../../test/support/invoice-detail';
 import { buildDifferenceRows } from './comparison-view';

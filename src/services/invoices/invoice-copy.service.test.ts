@@ -1,5 +1,5 @@
-import { buildEmail } from '../../../dev/builders/email';
-import { buildInvoiceBytes, type InvoiceOptions } from '../../../dev/builders/invoice';
+import { buildEmail } from '../../../test/builders/email';
+import { buildInvoiceBytes, type InvoiceOptions } from '../../../test/builders/invoice';
 import { getInvoiceDetail } from '../../../test/support/invoice-detail';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';
 

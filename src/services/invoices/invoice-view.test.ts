@@ -2,7 +2,7 @@ import { createFormatters } from '@/lib/format';
 import { joinTexts } from '@/lib/text';
 import { getTranslator } from '@/locales/i18n';
 
-import type { InvoiceOptions } from '../../../dev/builders/invoice';
+import type { InvoiceOptions } from '../../../test/builders/invoice';
 import { parseBuiltInvoice } from '../../../test/support/parse-invoice';
 import { importInvoiceDetail } from '../../../test/support/invoice-detail';
 import { buildInvoiceView, buildLineView } from './invoice-view';

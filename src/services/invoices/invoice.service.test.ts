@@ -1,4 +1,4 @@
-import type { InvoiceOptions } from '../../../dev/builders/invoice';
+import type { InvoiceOptions } from '../../../test/builders/invoice';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 
 const buildCreditNote = (date: string | null): InvoiceOptions => ({

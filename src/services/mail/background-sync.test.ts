@@ -1,5 +1,5 @@
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { openServices } from '../../../dev/node/temporary-archive';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { openServices } from '../../../test/support/stand-ins';
 import {
   buildInvoicePec,
   createMailServices,

@@ -1,9 +1,9 @@
 import { MAX_FILE_SIZE } from '@/constants/limits';
 
-import { buildEmail, buildPec } from '../../../dev/builders/email';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { buildPdf } from '../../../dev/builders/pdf';
-import { buildZip } from '../../../dev/builders/zip';
+import { buildEmail, buildPec } from '../../../test/builders/email';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { buildPdf } from '../../../test/builders/pdf';
+import { buildZip } from '../../../test/builders/zip';
 import { replyTo, startImapFixture } from '../../../test/support/imap';
 import {
   buildInvoicePec,

@@ -1,4 +1,4 @@
-import { TEST_MAIL_ACCOUNT } from '../../../dev/mail.fake';
+import { TEST_MAIL_ACCOUNT } from '../../../test/support/stand-ins';
 import { expirePro } from '../../../test/support/activate-pro';
 import {
   buildInvoicePec,

@@ -1,6 +1,6 @@
 import { getPeriod } from '@/lib/periods';
 
-import { DEFAULT_CUSTOMER, DEFAULT_SUPPLIER } from '../../../dev/builders/invoice';
+import { DEFAULT_CUSTOMER, DEFAULT_SUPPLIER } from '../../../test/builders/invoice';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 
 const firstQuarter = getPeriod('quarter', '2026-03-31');

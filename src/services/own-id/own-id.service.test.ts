@@ -1,4 +1,4 @@
-import { DEFAULT_CUSTOMER, DEFAULT_SUPPLIER } from '../../../dev/builders/invoice';
+import { DEFAULT_CUSTOMER, DEFAULT_SUPPLIER } from '../../../test/builders/invoice';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 
 it.each(['IT00990000010', '00990000010', 'it 00990000010'])(

@@ -1,5 +1,5 @@
-import { DEFAULT_CUSTOMER, DEFAULT_SUPPLIER } from '../../../dev/builders/invoice';
-import type { InvoiceOptions } from '../../../dev/builders/invoice-options';
+import { DEFAULT_CUSTOMER, DEFAULT_SUPPLIER } from '../../../test/builders/invoice';
+import type { InvoiceOptions } from '../../../test/builders/invoice-options';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 
 const user = DEFAULT_CUSTOMER;

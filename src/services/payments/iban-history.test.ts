@@ -1,6 +1,6 @@
 import type { Services } from '@/services/create-services';
 
-import { DEFAULT_IBAN, type InvoiceOptions } from '../../../dev/builders/invoice';
+import { DEFAULT_IBAN, type InvoiceOptions } from '../../../test/builders/invoice';
 import { getInvoiceDetail, INVALID_IBAN, OTHER_IBAN } from '../../../test/support/invoice-detail';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';
 

@@ -1,4 +1,4 @@
-import type { InvoiceOptions } from '../../../dev/builders/invoice';
+import type { InvoiceOptions } from '../../../test/builders/invoice';
 import { editDeadline } from '../../../test/support/deadlines';
 import { getInvoiceDetail } from '../../../test/support/invoice-detail';
 import { createTestServices, importInvoice } from '../../../test/support/test-services';

@@ -1,4 +1,4 @@
-import { DEFAULT_IBAN, type InvoiceOptions } from '../../../dev/builders/invoice';
+import { DEFAULT_IBAN, type InvoiceOptions } from '../../../test/builders/invoice';
 import { importInvoiceDetail } from '../../../test/support/invoice-detail';
 import { withPaidAmount } from './payment-rules';
 import { findNextTransfer } from './transfer';

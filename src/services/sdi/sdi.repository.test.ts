@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import { buildEnvelope } from '../../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
-import { buildPortalMetadataBytes, buildSdiReceiptBytes } from '../../../dev/builders/sdi';
+import { buildEnvelope } from '../../../test/builders/envelope';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
+import { buildPortalMetadataBytes, buildSdiReceiptBytes } from '../../../test/builders/sdi';
 import { listListedFileNames } from '../../../test/support/archive-contents';
 import { createTestServices, importFile } from '../../../test/support/test-services';
 

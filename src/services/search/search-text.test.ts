@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { buildEmail } from '../../../dev/builders/email';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
+import { buildEmail } from '../../../test/builders/email';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
 import { buildQuery, listSubtitles, withTotal } from '../../../test/support/search';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';
 import type { Services } from '../create-services';

@@ -4,9 +4,9 @@ import { addCalendarDays } from '@/lib/dates';
 import { sumCents } from '@/lib/money';
 import { normalizeText } from '@/lib/normalize-text';
 
-import { buildEmail } from '../../../dev/builders/email';
-import { buildEnvelope } from '../../../dev/builders/envelope';
-import { buildInvoiceBytes } from '../../../dev/builders/invoice';
+import { buildEmail } from '../../../test/builders/email';
+import { buildEnvelope } from '../../../test/builders/envelope';
+import { buildInvoiceBytes } from '../../../test/builders/invoice';
 import { activatePro } from '../../../test/support/activate-pro';
 import { listAllPages, withTotal } from '../../../test/support/search';
 import {

@@ -1,4 +1,4 @@
-import { buildPdf } from '../../../dev/builders/pdf';
+import { buildPdf } from '../../../test/builders/pdf';
 import { listSubtitles, withTotal } from '../../../test/support/search';
 import { createTestServices, importFile, importInvoice } from '../../../test/support/test-services';
 

@@ -3,7 +3,7 @@ import { getTranslator } from '@/locales/i18n';
 import type { SignatureReport } from '@/parsers/cades/cades.types';
 import { describeXadesSignature } from '@/parsers/cades/describe-xades';
 
-import type { EnvelopeOptions } from '../../../dev/builders/envelope';
+import type { EnvelopeOptions } from '../../../test/builders/envelope';
 import { signAndOpen } from '../../../test/support/envelopes';
 import { buildSignatureView } from './signature-view';
 

@@ -1,6 +1,6 @@
-import { buildEnvelope } from '../../../../dev/builders/envelope';
-import { buildInvoiceBytes, type InvoiceOptions } from '../../../../dev/builders/invoice';
-import { buildSdiReceiptBytes } from '../../../../dev/builders/sdi';
+import { buildEnvelope } from '../../../../test/builders/envelope';
+import { buildInvoiceBytes, type InvoiceOptions } from '../../../../test/builders/invoice';
+import { buildSdiReceiptBytes } from '../../../../test/builders/sdi';
 import { getPrintedText } from '../../../../test/support/exports';
 import {
   createTestServices,

@@ -8,8 +8,8 @@ import {
   TEST_SIGNER,
   type TestIdentity,
   UNLISTED_AUTHORITY,
-} from '../test-authority';
-import { TEST_KEYS } from '../test-authority-keys';
+} from '../../dev/test-authority';
+import { TEST_KEYS } from '../../dev/test-authority-keys';
 import { buildCertificate, getKeyIdentifier } from './certificate';
 import {
   encodeElement,

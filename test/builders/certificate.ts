@@ -8,7 +8,7 @@ import {
   TEST_SIGNER,
   TEST_VALIDITY,
   type TestIdentity,
-} from '../test-authority';
+} from '../../dev/test-authority';
 import {
   encodeElement,
   encodeInteger,

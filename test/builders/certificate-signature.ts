@@ -2,7 +2,7 @@ import type { HashName } from '@/parsers/cades/algorithms';
 import { type BinaryString, fromBinaryString, toBinaryString } from '@/lib/binary-string';
 import { OID } from '@/parsers/cades/oids';
 
-import type { TestKey } from '../test-authority-keys';
+import type { TestKey } from '../../dev/test-authority-keys';
 import {
   encodeInteger,
   encodeOid,
